@@ -1,0 +1,27 @@
+/** Where the app stands with the system, as AppState reports it. */
+export type Presence = "active" | "inactive" | "background";
+
+/** "opened" comes from a link. The other three come from the system's message composer. */
+export type OpenOutcome = "opened" | "sent" | "unknown" | "cancelled";
+
+export interface PickedFile {
+  name: string;
+  /** Null when the file was over the size limit, and so was not read. */
+  bytes: Uint8Array | null;
+}
+
+export interface Picker {
+  /** Resolves to null when the rep cancels. */
+  pick: (maxBytes: number) => Promise<PickedFile | null>;
+  /** Deletes the copies that the system's picker leaves in the app's folders. */
+  sweep: () => void;
+}
+
+export interface Storage {
+  read: (key: string) => Promise<string | null>;
+  write: (key: string, value: string) => Promise<void>;
+  remove: (key: string) => Promise<void>;
+  keys: () => Promise<readonly string[]>;
+  /** Only where something else can write too: another tab of the web build. */
+  onOutsideWrite?: (key: string, known: string | null, listener: () => void) => void;
+}
