@@ -1,0 +1,57 @@
+import type { ListRow } from "@/types/model";
+import { shownNumber } from "./phone/format";
+import { anyOf, isPlainAscii } from "./text";
+
+const TITLE = new RegExp(
+  `^${anyOf(`mr, mrs, ms, mx, miss, dr, dra, doctor, prof, professor, rev, fr, sir, dame, capt, hon,
+    herr, frau, mme, mlle, sr, sra, srta, and, &`)}\\.?$`,
+  "i"
+);
+const SUFFIX = new RegExp(
+  `^${anyOf(`jr, sr, ii, iii, iv, phd, md, dds, dmd, dvm, esq, cpa, cfa, cfp, mba, pmp, rn, jd, pe,
+    ceo, cfo, cto, coo, vp, inc, llc, llp, ltd, co, corp`)}$`,
+  "i"
+);
+const INITIAL = /^.\.$/;
+
+const GARBLED = new RegExp(
+  [
+    // Characters that were lost, or that no text holds.
+    "[\\ufffd\\x80-\\x9f]|\\?\\?|[a-z]\\?[a-z]",
+    // UTF-8 read a byte at a time: "Ã©".
+    "[Â-ÅÐÑâ][\\xa1-\\xbf€‚ƒ„…†‡ˆ‰Š‹ŒŽ˜™š›œžŸ]",
+    // Another alphabet read as Western letters: "Èâàí".
+    "[\\xa1-\\xff]{4}",
+    // A symbol or a capital where an accented letter was: "Tom‡s", "JosŽ", "Micha³".
+    "[ƒ†‡ˆ‰˜¤¦¨¬¯¸]|[a-z][ŽŸŠŒ‚³¹¿¼¾±¶]|[£¥][a-z]"
+  ].join("|")
+);
+
+function wordsOf(text: string): string[] {
+  return text.split(" ").filter((word) => word !== "");
+}
+
+/** "Whitfield, Dana" and "Dr. Dana Whitfield, PhD" both give "Dana". */
+export function firstNameIn(name: string): string {
+  const [before = [], after] = name
+    .split(",")
+    .map(wordsOf)
+    .filter(
+      (words, part) => part === 0 || !words.every((word) => SUFFIX.test(word.replaceAll(".", "")))
+    );
+  const written = after ?? before;
+  const words = written.filter((word) => !TITLE.test(word));
+  // "Dr. Whitfield" has no first name, and "Hi Whitfield" would be rude.
+  if (!after && words.length <= 1) return written.join(" ");
+  const given = after ? words : words.slice(0, -1);
+  return given.find((word) => !INITIAL.test(word)) ?? words.join(" ");
+}
+
+export function looksGarbled(name: string): boolean {
+  return (name.includes("?") || !isPlainAscii(name)) && GARBLED.test(name);
+}
+
+/** The number stands in for a blank name. */
+export function nameOrNumber(row: ListRow): string {
+  return row.name || shownNumber(row);
+}

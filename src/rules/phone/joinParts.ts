@@ -1,0 +1,58 @@
+import { parsePhoneNumberFromString } from "libphonenumber-js/min";
+import type { Phone } from "@/types/model";
+import { FULL_DIGITS } from "./firstNumber";
+import { digitsOf } from "./format";
+import { aboutCell } from "./notNumbers";
+import { plainCharacters } from "./plainCharacters";
+import { toPhone } from "./readPhone";
+import { callingCodeOf } from "./regions";
+
+/** The cells that hold the rest of a number. Each may be blank. */
+export interface NumberParts {
+  callingCode: string;
+  areaCode: string;
+  extension: string;
+}
+
+// How many leading digits fall away behind a calling code, by the number's length and start.
+const droppedByShape = new Map<string, number>();
+
+// Britain drops its leading zero, Italy keeps it, and some cells repeat the code.
+function nationalPart(digits: string, code: string): string {
+  const shape = `${code} ${digits.length} ${digits.slice(0, code.length + 1)}`;
+  const dropped = droppedByShape.get(shape);
+  if (dropped !== undefined) return digits.slice(dropped);
+  const parsed = parsePhoneNumberFromString(digits, { defaultCallingCode: code });
+  if (parsed?.countryCallingCode !== code) return digits;
+  const national = parsed.nationalNumber;
+  if (!digits.startsWith(code) && digits.endsWith(national) && parsed.isValid()) {
+    droppedByShape.set(shape, digits.length - national.length);
+  }
+  return national;
+}
+
+function digitsIn(cell: string): string {
+  return cell && digitsOf(/\d+(?:-\d+)?/.exec(plainCharacters(cell.slice(0, 80)))?.[0] ?? "");
+}
+
+/** Puts together a number that the file splits over columns. */
+export function joinParts(phone: Phone, parts: NumberParts): Phone | string {
+  const extension = phone.extension || digitsIn(parts.extension);
+  if (phone.phoneKey[0] === "+") return toPhone(phone.phoneRaw, extension);
+
+  const prefix = digitsIn(parts.callingCode).replace(/^(?:011(?=\d)|0+)/, "");
+  const code = callingCodeOf(prefix) ?? "";
+  // Only North America writes an area code into its calling code, as in "+1-242".
+  if (prefix !== code && !/^1\d{3}$/.test(prefix))
+    return aboutCell("% is an unknown country code.", parts.callingCode);
+
+  const local = phone.phoneKey.length < FULL_DIGITS && phone.phoneKey[0] !== "0";
+  const area = local ? digitsIn(parts.areaCode) || prefix.slice(code.length) : "";
+  const digits = area + phone.phoneKey;
+  const dialsAbroad =
+    digits.startsWith("00") || (digits.startsWith(`011${code}`) && digits.length > FULL_DIGITS + 2);
+  if (!code || dialsAbroad) return toPhone(`${area} ${phone.phoneRaw}`.trim(), extension);
+
+  const national = nationalPart(digits, code);
+  return toPhone(`+${code} ${national === phone.phoneKey ? phone.phoneRaw : national}`, extension);
+}

@@ -1,0 +1,126 @@
+import {
+  MAX_DIGITS,
+  MAX_EXTENSION_DIGITS,
+  MAX_SPELLING_LENGTH,
+  MIN_DIGITS
+} from "@/constants/limits";
+import type { Phone } from "@/types/model";
+import { anyOf } from "../text";
+import { firstNumber, FULL_DIGITS, LOCAL_DIGITS } from "./firstNumber";
+import { digitsOf } from "./format";
+import { aboutCell, lookalikeReason } from "./notNumbers";
+import { plainCharacters } from "./plainCharacters";
+import { callingCodeOf, type Region } from "./regions";
+
+/** A number, the reason why the cell holds none, or null for a blank cell. */
+export type PhoneReading = Phone | string | null;
+
+const MAX_CELL_LENGTH = 400;
+
+const LETTER = "[a-z\\u00c0-\\u052f]";
+const LABEL = anyOf(`tel, telephone, phone, ph, cell, mobile, mob, home, work, office, direct, main,
+  or, and, after, before, [chmtw]`);
+const EXTENSION_WORD =
+  anyOf(`extension, extn?, ex, xt?, poste, durchwahl, dw, ramal, anexo, interno,
+  int, доб, вн, 内線, 分机, 转`);
+
+const RUN = /(?:\(? ?\+[ (]*|\( ?)?\d(?:[\d ()./-]*\d)?/;
+const SPREADSHEET_WRAPPING = /^[='"‘’`\s]+|["'\s]+$/g;
+const AS_A_QUANTITY = /^(\+?\d{5,})[.,]0{1,2}$|^(\d{1,3}(?:[,'’]\d{3}){2,})(?:\.0+)?$/;
+const BRACKETED_TRUNK = /^(\D*(?:00 ?|011 ?)?\d{1,3}\)?)[ .-]*\(0\)[ .-]*/;
+const NUMBERED_LABEL = /^[a-z #]*\d(?:st|nd|rd|th)?[a-z ]*:/i;
+const TIME_OF_DAY = / \(?\d\d?(?:-\d\d?)?(?::\d\d|[ap]m\b|st\b|nd\b|rd\b|th\b)| 24\/7\b/gi;
+const EXTENSION = new RegExp(
+  `^(?:[\\s,;()./-]*${EXTENSION_WORD}[\\s.:=#-]*| +# ?(?=\\d{1,6}$)|(?:,+|p)(?=\\d{1,6}$))(\\d+)`,
+  "i"
+);
+const FAX_BEFORE = /fax|^f[:.]/i;
+const FAX_AFTER = /^[\s(-]*fax\b(?![\s:.]*[+(\d])\)?/i;
+const GLUED_BEFORE = new RegExp(`${LETTER}-?$`, "i");
+const GLUED_AFTER = new RegExp(`^[.-]?${LETTER}`, "i");
+const WORD_AFTER = new RegExp(`^[ )]+${LETTER}`, "i");
+const LABEL_BEFORE = new RegExp(`\\b${LABEL}[\\s:.-]*$`, "i");
+const LABEL_AFTER = new RegExp(`^[ .-]*${LABEL}\\b`, "i");
+
+export function isPhone(reading: PhoneReading): reading is Phone {
+  return reading !== null && typeof reading !== "string";
+}
+
+/** Holds a spelled number to the digit limits. Every Phone is made here. */
+export function toPhone(spelling: string, extension: string): Phone | string {
+  const digits = digitsOf(spelling);
+  const international = spelling.includes("+");
+  if (digits.length < MIN_DIGITS)
+    return aboutCell(`% has fewer than ${MIN_DIGITS} digits.`, spelling);
+  if (digits.length > MAX_DIGITS)
+    return aboutCell(`% has more than ${MAX_DIGITS} digits.`, spelling);
+  if (international && !callingCodeOf(digits))
+    return aboutCell("% starts with an unknown country code.", spelling);
+  if (extension.length > MAX_EXTENSION_DIGITS)
+    return `The extension has more than ${MAX_EXTENSION_DIGITS} digits.`;
+  const phoneKey = international ? `+${digits}` : digits;
+  return {
+    phoneRaw: spelling.length > MAX_SPELLING_LENGTH ? phoneKey : spelling,
+    phoneKey,
+    extension
+  };
+}
+
+function unwrap(cell: string): string {
+  let text = cell.trim();
+  if (/[^\d ().+-]/.test(text)) {
+    text = plainCharacters(text)
+      .replace(SPREADSHEET_WRAPPING, "")
+      .replace(/%2b/gi, "+")
+      .replace(/%20|_/g, " ")
+      .replace(NUMBERED_LABEL, (label) => label.replace(/\d/, ""))
+      .replace(TIME_OF_DAY, ";");
+  }
+  if (text.includes("(0)")) text = text.replace(BRACKETED_TRUNK, "$1 ");
+  const quantity = AS_A_QUANTITY.exec(text);
+  return quantity ? (quantity[1] ?? digitsOf(quantity[2] ?? "")) : text;
+}
+
+// Words may stand beside a number as its label, but not inside it.
+function hasLettersForDigits(before: string, number: string, after: string): boolean {
+  const digits = digitsOf(number).length;
+  const short = digits <= LOCAL_DIGITS;
+  const touchesBefore = /^\d/.test(number) && GLUED_BEFORE.test(short ? before.trimEnd() : before);
+  if (touchesBefore && !LABEL_BEFORE.test(before)) return true;
+  if (GLUED_AFTER.test(after)) return digits < FULL_DIGITS || !LABEL_AFTER.test(after);
+  return short && WORD_AFTER.test(after) && !LABEL_AFTER.test(after);
+}
+
+/** Reads the first number in a cell. It never joins digits that the cell keeps apart. */
+export function readPhone(cell: string, region: Region): PhoneReading {
+  if (cell.length > MAX_CELL_LENGTH && cell.trim().length > MAX_CELL_LENGTH) {
+    return "This cell is far too long to be a phone number.";
+  }
+  const text = cell && unwrap(cell);
+  if (text === "") return null;
+  const lookalike = lookalikeReason(text);
+  if (lookalike) return lookalike;
+
+  const run = RUN.exec(text);
+  if (!run) return aboutCell("“%” has no digits.", text);
+  const number = firstNumber(run[0], region);
+  if (number === null)
+    return aboutCell("% has extra digits, so it's unclear where the number ends.", text);
+  if (number === text) return toPhone(number, "");
+
+  const before = text.slice(0, run.index);
+  const rest = text.slice(run.index + number.length);
+  const [spelledExtension = "", extension = ""] = EXTENSION.exec(rest) ?? [];
+  const after = rest.slice(spelledExtension.length);
+  if (/\*|(?:^|[^a-z ])#/i.test(before) || /[*#]/.test(after)) {
+    return aboutCell("% holds a * or # code, which Dialstep never dials.", text);
+  }
+  if (FAX_BEFORE.test(before) || FAX_AFTER.test(after)) {
+    const next = readPhone(after.replace(FAX_AFTER, ""), region);
+    return isPhone(next) ? next : aboutCell("% is a fax number.", text);
+  }
+  if (hasLettersForDigits(before, number, after))
+    return aboutCell("% has letters in place of digits.", text);
+  // A bracket that closes after the last digit was never part of the spelling.
+  return toPhone((number.includes(")") ? number : number.replace("(", "")).trim(), extension);
+}
