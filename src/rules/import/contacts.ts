@@ -1,0 +1,96 @@
+import type { ImportReport, ListRow, Phone, QueueKind, RowNote } from "@/types/model";
+import type { MarkedRows } from "../carryOver";
+import { MARK, tallyOf } from "../marks";
+import { looksGarbled } from "../names";
+import { identifierFor } from "../phone/identify";
+import { isPhone } from "../phone/readPhone";
+import { isPlainAscii } from "../text";
+import type { ColumnChoice } from "./choice";
+import { optOutReasons } from "./optOuts";
+import { Refusal, SAVE_AS_UTF8 } from "./refusal";
+import { rowReader } from "./rowReader";
+import type { Sheet } from "./sheet";
+
+export interface ImportedList extends MarkedRows {
+  report: ImportReport;
+  /** A name whose accents rest on a guess at the file's encoding, for the rep to check. */
+  guessedName: string | null;
+}
+
+const NO_PHONE: Phone = { phoneRaw: "", phoneKey: "", extension: "" };
+
+function guessedNameIn(rows: ListRow[]): string | null {
+  const accented = rows.filter(({ name }) => !isPlainAscii(name));
+  const garbled = accented.find(({ name }) => looksGarbled(name));
+  if (garbled)
+    throw new Refusal(
+      `The name on line ${garbled.rowNumber} of this file comes out garbled. ${SAVE_AS_UTF8}`
+    );
+  return accented[0]?.name ?? null;
+}
+
+/** Accounts for every row once: valid, empty, duplicate or invalid. May throw a Refusal. */
+export function buildList(sheet: Sheet, choice: ColumnChoice, kind: QueueKind): ImportedList {
+  const read = rowReader(sheet, choice, kind);
+  const readings = sheet.rows.map(read.phone);
+  const optOuts = optOutReasons(sheet, readings, kind);
+  const identify = identifierFor(readings.filter(isPhone), sheet.region);
+
+  const firstRowOf = new Map<string, number>();
+  const invalidRows: RowNote[] = [];
+  const rows: ListRow[] = [];
+  const rowMarks: string[] = [];
+  sheet.rows.forEach((row, index) => {
+    const rowNumber = row.line;
+    const reading = optOuts[index] ?? readings[index];
+    if (typeof reading === "string") {
+      invalidRows.push({ rowNumber, reason: reading });
+      return;
+    }
+    const identity = reading && identify(reading);
+    const duplicateOf = identity ? (firstRowOf.get(identity) ?? null) : null;
+    if (identity && duplicateOf === null) firstRowOf.set(identity, rowNumber);
+    const { phoneRaw, phoneKey, extension } = reading ?? NO_PHONE;
+    rows.push({
+      rowNumber,
+      name: read.name(row),
+      firstName: read.firstName(row),
+      phoneRaw,
+      phoneKey,
+      extension,
+      duplicateOf
+    });
+    rowMarks.push(
+      !reading ? MARK.skippedEmpty : duplicateOf === null ? MARK.pending : MARK.skippedDuplicate
+    );
+  });
+
+  const marks = rowMarks.join("");
+  const tally = tallyOf(marks);
+  return {
+    rows,
+    marks,
+    report: {
+      validCount: tally.pending,
+      emptyCount: tally.skippedEmpty,
+      duplicateCount: tally.skippedDuplicate,
+      invalidRows
+    },
+    guessedName: sheet.singleByte ? guessedNameIn(rows) : null
+  };
+}
+
+/** The contacts that the queue would offer. */
+export function validRows({ rows, marks }: MarkedRows): ListRow[] {
+  return rows.filter((_, index) => marks[index] === MARK.pending);
+}
+
+/** Why a list cannot be imported, or null when it can. */
+export function whyUnusable({ validCount, emptyCount, invalidRows }: ImportReport): string | null {
+  if (validCount > 0) return null;
+  if (invalidRows.length > 0)
+    return "No valid contacts: no row has a number that can be used. Fix the rows listed, or choose other columns.";
+  if (emptyCount > 0)
+    return "No valid contacts: the phone column is empty in every row. Fill it in, or choose other columns.";
+  return "No valid contacts: the file is empty below its header. Export the list again.";
+}

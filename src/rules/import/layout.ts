@@ -1,0 +1,102 @@
+import { HEADER_SEARCH_ROWS, MAX_COLUMNS } from "@/constants/limits";
+import type { Region } from "../phone/regions";
+import { holdsNumber } from "./cellKinds";
+import { NAMES } from "./headingWords";
+import { type Heading, isPhoneRole, readHeading } from "./headings";
+import { cellAt, readRows, type SheetRow } from "./rows";
+
+export interface Layout {
+  delimiter: string;
+  /** Empty when the file has no header. */
+  headings: Heading[];
+  /** How many rows stand above the contacts: titles, Excel's sep= line and the header. */
+  rowsAbove: number;
+}
+
+interface Candidate extends Layout {
+  score: number;
+}
+
+const OTHER_DELIMITERS = [";", "\t", "|"];
+const SEP_LINE = /^"?sep=([,;\t|:~])"?[,;\t ]*\n/i;
+const HEAD_LENGTH = 128 * 1024;
+
+// What makes a row look like the header.
+const SCORE = { name: 2, phone: 2, exactPhone: 4, numbersBelow: 8 };
+
+function scoreOf(headings: Heading[], below: SheetRow[], region: Region): number {
+  const overNumbers = ({ role }: Heading, column: number): boolean =>
+    (isPhoneRole(role) || role === "perhapsPhone") &&
+    below.some((row) => holdsNumber(cellAt(row, column), region));
+  return (
+    (headings.some(({ role }) => role in NAMES) ? SCORE.name : 0) +
+    (headings.some(({ role }) => isPhoneRole(role)) ? SCORE.phone : 0) +
+    (headings.some(({ key }) => key === "phone") ? SCORE.exactPhone : 0) +
+    (headings.some(overNumbers) ? SCORE.numbersBelow : 0)
+  );
+}
+
+function titled({ headings }: Layout): number {
+  return headings.filter(({ title }) => title !== "").length;
+}
+
+function better(best: Candidate, next: Candidate): Candidate {
+  const fuller = next.score === best.score && next.score > 0 && titled(next) > titled(best);
+  return next.score > best.score || fuller ? next : best;
+}
+
+function headingsOf(row: SheetRow | undefined): Heading[] {
+  return row?.cells.slice(0, MAX_COLUMNS).map(readHeading) ?? [];
+}
+
+function bestWith(head: string, delimiter: string, skipped: number, region: Region): Candidate {
+  const rows = readRows(head, delimiter, 2 * HEADER_SEARCH_ROWS);
+  let best: Candidate = {
+    delimiter,
+    headings: headingsOf(rows[skipped]),
+    rowsAbove: skipped + 1,
+    score: 0
+  };
+  let numbersSeen = false;
+
+  for (const [index, row] of rows.slice(0, HEADER_SEARCH_ROWS + skipped).entries()) {
+    if (index < skipped) continue;
+    const column = row.cells.slice(0, MAX_COLUMNS).findIndex((cell) => holdsNumber(cell, region));
+    if (column === -1) {
+      const headings = index === skipped ? best.headings : headingsOf(row);
+      const score = scoreOf(headings, rows.slice(index + 1), region);
+      // Below a row with a number, only a clear header counts: "Dana,no phone" is a contact.
+      if (numbersSeen && score <= SCORE.numbersBelow + SCORE.phone) continue;
+      best = better(best, { delimiter, headings, rowsAbove: index + 1, score });
+    } else if (best.score >= SCORE.numbersBelow) {
+      break;
+    } else if (!numbersSeen) {
+      numbersSeen = true;
+      // With no heading that we know, words right above the first number are the header.
+      const above = index > skipped ? rows[index - 1] : undefined;
+      const header = above && /^\D+$/.test(cellAt(above, column).trim()) ? above : undefined;
+      best = better(best, {
+        delimiter,
+        headings: headingsOf(header),
+        rowsAbove: header ? index : skipped,
+        score: 1
+      });
+    }
+  }
+  return best;
+}
+
+/** Finds the header and the delimiter together, since each is known only by the other. */
+export function findLayout(text: string, region: Region): Layout {
+  const start = text.lastIndexOf("\n", text.search(/\S/)) + 1;
+  const head = text.slice(start, start + HEAD_LENGTH);
+  const declared = SEP_LINE.exec(head)?.[1];
+  if (declared) return bestWith(head, declared, 1, region);
+
+  let best = bestWith(head, ",", 0, region);
+  for (const delimiter of OTHER_DELIMITERS) {
+    if (best.score > SCORE.numbersBelow && best.headings.length > 1) break;
+    if (head.includes(delimiter)) best = better(best, bestWith(head, delimiter, 0, region));
+  }
+  return best;
+}

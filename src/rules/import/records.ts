@@ -1,0 +1,102 @@
+import { MAX_ROWS } from "@/constants/limits";
+import { endOfMatch, quotedCellReader } from "./quotes";
+import { Refusal } from "./refusal";
+
+/** The text of one row, which a quoted cell may spread over several lines. */
+export interface CsvRecord {
+  text: string;
+  line: number;
+  lastLine: number;
+}
+
+const MAX_STRAY_QUOTES = 2 * MAX_ROWS;
+/** Excel pads rows out to the last formatted column, which can be its 16,384th. */
+const PADDING_LENGTH = 1024;
+const NEWLINE_RUN = /\n+/y;
+
+function newlinesIn(text: string): number {
+  let count = 0;
+  for (let at = text.indexOf("\n"); at !== -1;) {
+    const end = text[at + 1] === "\n" ? endOfMatch(NEWLINE_RUN, text, at) : at + 1;
+    count += end - at;
+    at = text.indexOf("\n", end);
+  }
+  return count;
+}
+
+function withoutPadding(record: string, padding: string): string {
+  let end = record.length;
+  while (record.endsWith(padding, end)) end -= padding.length;
+  if (end === record.length) return record;
+  while (record[end - 1] === padding[0]) end -= 1;
+  return record.slice(0, end);
+}
+
+/**
+ * Makes a function that gives the next row that is not blank, with its true line number and its
+ * quotes mended, and null at the end. Line endings must already be "\n".
+ */
+export function recordReader(text: string, delimiter: string): () => CsvRecord | null {
+  const readQuotedCell = quotedCellReader(text, delimiter);
+  const blankRun = new RegExp(`[\\s${delimiter}]*`, "y");
+  const content = new RegExp(`[^\\s"${delimiter}]`);
+  const padding = delimiter.repeat(PADDING_LENGTH);
+  const find = (character: string, from: number): number => {
+    const at = text.indexOf(character, from);
+    return at === -1 ? text.length : at;
+  };
+
+  let position = 0;
+  let line = 1;
+  let quote = find('"', 0);
+  let strays = 0;
+  let firstStrayLine = 0;
+
+  const skipBlankLines = (): void => {
+    const end = endOfMatch(blankRun, text, position);
+    if (end === position) return;
+    const lineStart = end === text.length ? end : text.lastIndexOf("\n", end) + 1;
+    line += newlinesIn(text.slice(position, lineStart));
+    position = lineStart;
+  };
+
+  const noteStray = (): void => {
+    firstStrayLine ||= line;
+    strays += 1;
+    if (strays > MAX_STRAY_QUOTES) {
+      throw new Refusal(
+        `This file is full of unmatched quotes, from line ${firstStrayLine} on. Export it again.`
+      );
+    }
+  };
+
+  const takeRecord = (): string => {
+    let record = "";
+    let end = find("\n", position);
+    while (quote < end) {
+      const cell = readQuotedCell(quote);
+      if (cell.stray) noteStray();
+      if (cell.mended !== undefined) {
+        record += text.slice(position, cell.start) + cell.mended;
+        position = cell.end;
+      }
+      if (cell.end > end) end = find("\n", cell.end);
+      quote = find('"', cell.end);
+    }
+    record += text.slice(position, end);
+    position = end + 1;
+    return record;
+  };
+
+  return () => {
+    while (position < text.length) {
+      skipBlankLines();
+      const first = line;
+      const record = takeRecord();
+      line += newlinesIn(record) + 1;
+      if (content.test(record))
+        return { text: withoutPadding(record, padding), line: first, lastLine: line - 1 };
+    }
+    return null;
+  };
+}

@@ -1,0 +1,37 @@
+import Papa from "papaparse";
+import { type CsvRecord, recordReader } from "./records";
+
+export interface SheetRow {
+  cells: string[];
+  line: number;
+  lastLine: number;
+}
+
+/** Rows go to papaparse in batches, so that the file is never in memory twice over. */
+const BATCH_ROWS = 100;
+
+/** The first `limit` rows that are not blank. */
+export function readRows(text: string, delimiter: string, limit: number): SheetRow[] {
+  const nextRecord = recordReader(text, delimiter);
+  const rows: SheetRow[] = [];
+  for (;;) {
+    const batch: CsvRecord[] = [];
+    while (batch.length < Math.min(BATCH_ROWS, limit - rows.length)) {
+      const record = nextRecord();
+      if (!record) break;
+      batch.push(record);
+    }
+    if (batch.length === 0) return rows;
+    // The empty first line keeps papaparse from taking a byte-order mark off a row, which could
+    // turn a quote behind it into an opening one.
+    const lines = `\n${batch.map((record) => record.text).join("\n")}`;
+    const { data } = Papa.parse<string[]>(lines, { delimiter, newline: "\n" });
+    batch.forEach(({ line, lastLine }, index) =>
+      rows.push({ cells: data[index + 1] ?? [], line, lastLine })
+    );
+  }
+}
+
+export function cellAt(row: SheetRow, column: number | undefined): string {
+  return column === undefined ? "" : (row.cells[column] ?? "");
+}
