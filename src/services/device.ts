@@ -1,0 +1,24 @@
+import { getRandomBytes } from "expo-crypto";
+import { getLocales } from "expo-localization";
+import { v4 as uuid } from "uuid";
+import { billing } from "./billing/provider";
+import { openSubscriptionPage } from "./billing/subscriptionPage";
+import { openComposer } from "./composer";
+import { openDialer } from "./dialer";
+import { picker } from "./picker";
+import type { Services } from "./Services";
+import { storage } from "./storage";
+
+export const deviceServices: Services = {
+  storage,
+  picker,
+  billing,
+  openDialer,
+  openComposer,
+  openSubscriptionPage,
+  regionCode: () => getLocales()[0].regionCode,
+  // Browsers withhold randomUUID from a page served without https.
+  newId: () => uuid({ random: getRandomBytes(16) }),
+  now: () => Date.now(),
+  wait: (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds))
+};
