@@ -1,0 +1,40 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import type { Preview } from "@/rules/import/preview";
+import type { QueueKind, RowNote } from "@/types/model";
+
+/** A file between the picker and Import. It is never saved. */
+export interface ImportDraft {
+  /** Changes with each file and each choice of columns, so that late work can be dropped. */
+  id: string;
+  kind: QueueKind;
+  fileName: string;
+  /** Null while the file is being read. */
+  preview: Preview | null;
+  /** Null while the numbers are being checked. */
+  cautions: RowNote[] | null;
+}
+
+const slice = createSlice({
+  name: "draft",
+  initialState: null as ImportDraft | null,
+  reducers: {
+    readingBegan: (
+      _,
+      { payload }: PayloadAction<Pick<ImportDraft, "id" | "kind" | "fileName">>
+    ) => ({
+      ...payload,
+      preview: null,
+      cautions: null
+    }),
+    // Frozen here, so that Immer does not walk every cell of the file.
+    previewBuilt: (draft, { payload }: PayloadAction<Preview>) =>
+      draft && { ...draft, preview: Object.freeze(payload) },
+    cautionsFound(draft, { payload }: PayloadAction<RowNote[]>) {
+      if (draft) draft.cautions = payload;
+    },
+    draftDiscarded: () => null
+  }
+});
+
+export const draftReducer = slice.reducer;
+export const { readingBegan, previewBuilt, cautionsFound, draftDiscarded } = slice.actions;
