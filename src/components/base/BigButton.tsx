@@ -1,0 +1,79 @@
+import type { ReactElement } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { BORDER, CORNER, MAIN_TARGET, SPACE } from "@/constants/tokens";
+import { useColours } from "@/hooks/useColours";
+import { coloured, useStyles } from "@/hooks/useStyles";
+import { GuardedPress } from "./GuardedPress";
+import { Icon, type IconName } from "./Icon";
+import { Words } from "./Words";
+
+interface BigButtonProps {
+  label: string;
+  onPress: () => unknown;
+  look?: "filled" | "outlined" | "danger";
+  icon?: IconName;
+  disabled?: boolean;
+  busy?: boolean;
+}
+
+export function BigButton({
+  label,
+  onPress,
+  look = "filled",
+  icon,
+  disabled,
+  busy
+}: BigButtonProps): ReactElement {
+  const colours = useColours();
+  const styles = useStyles(sheet);
+  const tone = look === "outlined" ? "ink" : "onAccent";
+  return (
+    <GuardedPress
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.button,
+        styles[look],
+        pressed && styles[`${look}Pressed`],
+        disabled && styles.disabled
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colours[tone]} />
+      ) : (
+        icon && <Icon name={icon} tone={tone} />
+      )}
+      <Words size="button" tone={tone}>
+        {label}
+      </Words>
+    </GuardedPress>
+  );
+}
+
+const sheet = coloured((colours) =>
+  StyleSheet.create({
+    button: {
+      minHeight: MAIN_TARGET,
+      flexDirection: "row",
+      alignItems: "center",
+      justifyContent: "center",
+      gap: SPACE.sm,
+      padding: SPACE.sm,
+      borderRadius: CORNER.md
+    },
+    filled: { backgroundColor: colours.accent },
+    filledPressed: { backgroundColor: colours.pressed },
+    outlined: {
+      minWidth: 88,
+      paddingHorizontal: SPACE.md,
+      borderWidth: BORDER,
+      borderColor: colours.outline
+    },
+    outlinedPressed: { backgroundColor: colours.track },
+    danger: { backgroundColor: colours.danger },
+    dangerPressed: { opacity: 0.8 },
+    disabled: { opacity: 0.45 }
+  })
+);

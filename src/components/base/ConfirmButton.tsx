@@ -1,0 +1,37 @@
+import { type ReactElement, useState } from "react";
+import { BigButton } from "./BigButton";
+import { Dialog } from "./Dialog";
+import { WordButton } from "./WordButton";
+
+interface ConfirmButtonProps {
+  label: string;
+  question: string;
+  /** Names what will be lost. */
+  consequence: string;
+  onConfirm: () => unknown;
+  tone?: "accent" | "danger";
+  size?: "body" | "small";
+}
+
+export function ConfirmButton({
+  label,
+  question,
+  consequence,
+  onConfirm,
+  tone = "danger",
+  size
+}: ConfirmButtonProps): ReactElement {
+  const [asking, setAsking] = useState(false);
+  const confirm = (): void => {
+    setAsking(false);
+    onConfirm();
+  };
+  return (
+    <>
+      <WordButton label={label} tone={tone} size={size} onPress={() => setAsking(true)} />
+      <Dialog open={asking} title={question} message={consequence} onClose={() => setAsking(false)}>
+        <BigButton look={tone === "danger" ? "danger" : "filled"} label={label} onPress={confirm} />
+      </Dialog>
+    </>
+  );
+}

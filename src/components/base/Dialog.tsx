@@ -1,0 +1,73 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { Modal, ScrollView, StyleSheet } from "react-native";
+import { CORNER, SPACE } from "@/constants/tokens";
+import { useEntrance } from "@/hooks/useEntrance";
+import { coloured, useStyles } from "@/hooks/useStyles";
+import { BigButton } from "./BigButton";
+import { Pile } from "./Pile";
+import { Subhead } from "./Subhead";
+import { Words } from "./Words";
+
+interface DialogProps extends PropsWithChildren {
+  open: boolean;
+  title: string;
+  message: string;
+  closeLabel?: string;
+  onClose: () => void;
+}
+
+/** The children are its buttons, above the one that closes it. */
+export function Dialog({
+  open,
+  title,
+  message,
+  closeLabel = "Cancel",
+  onClose,
+  children
+}: DialogProps): ReactElement | null {
+  const styles = useStyles(sheet);
+  const entrance = useEntrance();
+  if (!open) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={entrance}
+      onRequestClose={onClose}
+    >
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.centred}>
+        <Pile gap="sm" style={styles.box}>
+          <Subhead size="title">{title}</Subhead>
+          <Words tone="inkSoft" style={styles.message}>
+            {message}
+          </Words>
+          {children}
+          <BigButton look="outlined" label={closeLabel} onPress={onClose} />
+        </Pile>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const sheet = coloured((colours) =>
+  StyleSheet.create({
+    scrim: { backgroundColor: colours.scrim },
+    centred: {
+      flexGrow: 1,
+      justifyContent: "center",
+      paddingHorizontal: SPACE.lg,
+      paddingVertical: SPACE.xxl
+    },
+    box: {
+      width: "100%",
+      maxWidth: 420,
+      alignSelf: "center",
+      padding: SPACE.lg,
+      borderRadius: CORNER.lg,
+      backgroundColor: colours.card
+    },
+    message: { marginBottom: SPACE.xs }
+  })
+);

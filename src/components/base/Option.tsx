@@ -1,0 +1,67 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { BORDER, CORNER, SPACE } from "@/constants/tokens";
+import { coloured, useStyles } from "@/hooks/useStyles";
+import { Icon } from "./Icon";
+import { Words } from "./Words";
+
+interface OptionProps extends PropsWithChildren {
+  role: "radio" | "checkbox";
+  checked: boolean;
+  /** Shown in place of the tick, where the order of choosing matters. */
+  order?: number;
+  onPress: () => void;
+}
+
+export function Option({ role, checked, order, onPress, children }: OptionProps): ReactElement {
+  const styles = useStyles(sheet);
+  const mark = order ? (
+    <Words strong size="small" tone="onAccent">
+      {order}
+    </Words>
+  ) : (
+    <Icon name="check" tone="onAccent" size={18} />
+  );
+  return (
+    <Pressable
+      role={role}
+      aria-checked={checked}
+      onPress={onPress}
+      style={({ pressed }) => [styles.option, checked && styles.checked, pressed && styles.pressed]}
+    >
+      <View style={[styles.box, styles[role], checked && styles.filled]}>{checked && mark}</View>
+      <View style={styles.words}>{children}</View>
+    </Pressable>
+  );
+}
+
+const sheet = coloured((colours) =>
+  StyleSheet.create({
+    option: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: SPACE.md,
+      paddingHorizontal: SPACE.md,
+      paddingVertical: SPACE.sm,
+      marginBottom: SPACE.sm,
+      backgroundColor: colours.card,
+      borderRadius: CORNER.md,
+      borderWidth: BORDER,
+      borderColor: colours.card
+    },
+    checked: { backgroundColor: colours.wash, borderColor: colours.accent },
+    pressed: { opacity: 0.75 },
+    box: {
+      minWidth: 28,
+      minHeight: 28,
+      alignItems: "center",
+      justifyContent: "center",
+      borderWidth: BORDER,
+      borderColor: colours.outline
+    },
+    radio: { borderRadius: CORNER.pill },
+    checkbox: { borderRadius: CORNER.sm },
+    filled: { backgroundColor: colours.accent, borderColor: colours.accent },
+    words: { flex: 1 }
+  })
+);

@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { SPACE, TARGET } from "@/constants/tokens";
+import { GuardedPress } from "./GuardedPress";
+import { Icon, type IconName } from "./Icon";
+import { Words } from "./Words";
+
+interface WordButtonProps {
+  label: string;
+  onPress: () => unknown;
+  icon?: IconName;
+  tone?: "accent" | "danger";
+  size?: "body" | "small";
+  role?: "button" | "link";
+  disabled?: boolean;
+}
+
+export function WordButton({
+  label,
+  onPress,
+  icon,
+  tone = "accent",
+  size,
+  role = "button",
+  disabled
+}: WordButtonProps): ReactElement {
+  return (
+    <GuardedPress
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={({ pressed }) => [styles.button, (pressed || disabled) && styles.faded]}
+    >
+      {icon && <Icon name={icon} tone={tone} size={20} />}
+      <Words strong size={size} tone={tone}>
+        {label}
+      </Words>
+    </GuardedPress>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.xs
+  },
+  faded: { opacity: 0.55 }
+});

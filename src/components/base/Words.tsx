@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { StyleSheet, Text, type TextProps } from "react-native";
+import { FONT, type Tone } from "@/constants/tokens";
+import { useColours } from "@/hooks/useColours";
+
+interface WordsProps extends TextProps {
+  size?: keyof typeof sizes;
+  tone?: Tone;
+  strong?: boolean;
+  /** In a row, takes the width that is left. */
+  fill?: boolean;
+}
+
+export function Words({
+  size = "body",
+  tone = "ink",
+  strong,
+  fill,
+  style,
+  ...text
+}: WordsProps): ReactElement {
+  const color = useColours()[tone];
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[
+        styles.base,
+        sizes[size],
+        strong && styles.strong,
+        fill && styles.fill,
+        { color },
+        style
+      ]}
+      {...text}
+    />
+  );
+}
+
+const sizes = StyleSheet.create({
+  display: { fontSize: 32, lineHeight: 38, fontFamily: FONT.strong },
+  title: { fontSize: 22, lineHeight: 28, fontFamily: FONT.strong },
+  button: { fontSize: 19, lineHeight: 24, fontFamily: FONT.strong, textAlign: "center" },
+  body: { fontSize: 17, lineHeight: 26 },
+  small: { fontSize: 15, lineHeight: 22 }
+});
+
+const styles = StyleSheet.create({
+  base: {
+    fontFamily: FONT.regular,
+    fontVariant: ["tabular-nums"],
+    textAlign: "left",
+    flexShrink: 1
+  },
+  strong: { fontFamily: FONT.strong },
+  fill: { flex: 1 }
+});

@@ -1,0 +1,69 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { Pressable, StyleSheet } from "react-native";
+import { QUEUE_WORDS } from "@/constants/queueWords";
+import { SPACE } from "@/constants/tokens";
+import { useAppSelector } from "@/hooks/useStore";
+import { positionLabel, progressOf, remainingLabel } from "@/rules/queue";
+import { selectListHealth, selectQueue } from "@/store/selectors";
+import type { QueueKind } from "@/types/model";
+import { Accent } from "../base/Accent";
+import { Card } from "../base/Card";
+import { Hint } from "../base/Hint";
+import { Icon } from "../base/Icon";
+import { Notice } from "../base/Notice";
+import { ProgressBar } from "../base/ProgressBar";
+import { Row } from "../base/Row";
+import { Words } from "../base/Words";
+
+interface QueueCardProps {
+  kind: QueueKind;
+}
+
+export function QueueCard({ kind }: QueueCardProps): ReactElement {
+  const queue = useAppSelector((state) => selectQueue(state, kind));
+  const health = useAppSelector((state) => selectListHealth(state, kind));
+  return (
+    <Accent kind={kind}>
+      <Pressable
+        role="button"
+        onPress={() => router.navigate(`/queue/${kind}`)}
+        style={({ pressed }) => pressed && styles.pressed}
+      >
+        <Card ground="wash">
+          <Row>
+            <Icon name={kind} />
+            <Words fill size="title" tone="accent">
+              {QUEUE_WORDS[kind].title}
+            </Words>
+            <Icon name="forward" />
+          </Row>
+          {health === "empty" && (
+            <>
+              <Words size="title" style={styles.figures}>
+                No list yet
+              </Words>
+              <Hint>Upload a CSV to begin.</Hint>
+            </>
+          )}
+          {queue && (
+            <>
+              <Hint numberOfLines={1}>{queue.fileName}</Hint>
+              <Row spread style={styles.figures}>
+                <Words size="display">{positionLabel(queue)}</Words>
+                <Words>{remainingLabel(queue)}</Words>
+              </Row>
+              <ProgressBar {...progressOf(queue)} />
+            </>
+          )}
+          {health === "damaged" && <Notice level="caution" message="This list is damaged" />}
+        </Card>
+      </Pressable>
+    </Accent>
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.75 },
+  figures: { marginTop: SPACE.md }
+});

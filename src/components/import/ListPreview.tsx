@@ -1,0 +1,49 @@
+import type { ListRenderItem } from "@shopify/flash-list";
+import { type ReactElement, useMemo, useState } from "react";
+import { useList } from "@/hooks/useList";
+import { useAppSelector } from "@/hooks/useStore";
+import type { Listed } from "@/rules/import/preview";
+import { selectCarryOver } from "@/store/selectors";
+import type { RowNote } from "@/types/model";
+import type { KindProps } from "../queue/QueueProps";
+import { ListBody } from "../shell/ListBody";
+import { ImportDock } from "./ImportDock";
+import { KeepProgress } from "./KeepProgress";
+import { type PreviewItem, previewItems } from "./previewItems";
+import { PreviewLine } from "./PreviewLine";
+import { PreviewSummary } from "./PreviewSummary";
+
+interface ListPreviewProps extends KindProps {
+  preview: Listed;
+  cautions: RowNote[] | null;
+}
+
+const renderLine: ListRenderItem<PreviewItem> = ({ item }) => <PreviewLine item={item} />;
+const typeOf = (item: PreviewItem): string => item.type;
+
+export function ListPreview({ kind, preview, cautions }: ListPreviewProps): ReactElement {
+  useList(kind);
+  const shared = useAppSelector((state) => selectCarryOver(state)?.count ?? 0);
+  const [keepProgress, setKeepProgress] = useState(false);
+  const items = useMemo(() => previewItems(preview.list, cautions), [preview.list, cautions]);
+  const summary = (
+    <PreviewSummary preview={preview}>
+      {shared > 0 && <KeepProgress count={shared} on={keepProgress} onChange={setKeepProgress} />}
+    </PreviewSummary>
+  );
+  return (
+    <>
+      <ListBody
+        data={items}
+        renderItem={renderLine}
+        getItemType={typeOf}
+        ListHeaderComponent={summary}
+      />
+      <ImportDock
+        kind={kind}
+        keepProgress={keepProgress}
+        usable={preview.list.report.validCount > 0}
+      />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "@/constants/tokens";
+import { useAppDispatch } from "@/hooks/useStore";
+import { whyUnusable } from "@/rules/import/contacts";
+import type { Listed } from "@/rules/import/preview";
+import { grouped } from "@/rules/text";
+import { applyColumns } from "@/store/thunks/preview";
+import { Card } from "../base/Card";
+import { Hint } from "../base/Hint";
+import { Notice } from "../base/Notice";
+import { Pile } from "../base/Pile";
+import { Row } from "../base/Row";
+import { WordButton } from "../base/WordButton";
+import { Words } from "../base/Words";
+import { ChooseColumnsLink } from "./ChooseColumnsLink";
+import { ColumnSummary } from "./ColumnSummary";
+import { FileTitle } from "./FileTitle";
+import { OfferCard } from "./OfferCard";
+
+interface PreviewSummaryProps extends PropsWithChildren {
+  preview: Listed;
+}
+
+export function PreviewSummary({
+  preview: { sheet, choice, offer, list },
+  children
+}: PreviewSummaryProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { validCount, emptyCount, duplicateCount } = list.report;
+  const unusable = whyUnusable(list.report);
+  const tiles = {
+    valid: validCount,
+    empty: emptyCount,
+    [duplicateCount === 1 ? "duplicate" : "duplicates"]: duplicateCount
+  };
+  return (
+    <Pile gap="sm">
+      <FileTitle />
+      <Row spread style={styles.tiles}>
+        {Object.entries(tiles).map(([label, count]) => (
+          <Card
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${grouped(count)} ${label}`}
+            style={styles.tile}
+          >
+            <Words size="title">{grouped(count)}</Words>
+            <Hint>{label}</Hint>
+          </Card>
+        ))}
+      </Row>
+      {unusable && <Notice level="danger" message={unusable} />}
+      {children}
+      {offer && (
+        <OfferCard title="This file has more to use" sheet={sheet} choice={offer.choice}>
+          <WordButton
+            label="Use these columns"
+            onPress={() => dispatch(applyColumns(offer.choice))}
+          />
+        </OfferCard>
+      )}
+      {list.guessedName && (
+        <Notice
+          level="info"
+          message={`This file isn't UTF-8. If “${list.guessedName}” looks wrong, save as CSV UTF-8 and upload it again.`}
+        />
+      )}
+      <View style={styles.columns}>
+        <ColumnSummary sheet={sheet} choice={choice} />
+        <ChooseColumnsLink />
+      </View>
+    </Pile>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { rowGap: SPACE.sm },
+  tile: { flexGrow: 1, minWidth: 92, gap: 0, paddingVertical: SPACE.sm },
+  columns: { marginBottom: -SPACE.sm }
+});

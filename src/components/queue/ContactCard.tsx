@@ -1,0 +1,43 @@
+import { type ReactElement, useMemo } from "react";
+import { QUEUE_WORDS } from "@/constants/queueWords";
+import { useAppSelector } from "@/hooks/useStore";
+import { cautionFor } from "@/rules/cautions";
+import { shownNumber } from "@/rules/phone/format";
+import { selectRegion } from "@/store/selectors";
+import type { ListRow } from "@/types/model";
+import { Card } from "../base/Card";
+import { Hint } from "../base/Hint";
+import { Notice } from "../base/Notice";
+import { Words } from "../base/Words";
+import { CardMessage } from "./CardMessage";
+import type { KindProps } from "./QueueProps";
+
+interface ContactCardProps extends KindProps {
+  row: ListRow;
+  awaiting: boolean;
+}
+
+/** Beyond this a name would fill three lines at full size. */
+const LONG_NAME = 28;
+
+export function ContactCard({ kind, row, awaiting }: ContactCardProps): ReactElement {
+  const region = useAppSelector(selectRegion);
+  const caution = useMemo(() => cautionFor(row, region), [row, region]);
+  return (
+    <Card ground="wash">
+      <Hint>{awaiting ? QUEUE_WORDS[kind].opened : QUEUE_WORDS[kind].next}</Hint>
+      <Words
+        size={row.name.length > LONG_NAME ? "title" : "display"}
+        tone={row.name ? "ink" : "inkSoft"}
+        testID="current-name"
+      >
+        {row.name || "No name"}
+      </Words>
+      <Words size="title" tone="accent">
+        {shownNumber(row)}
+      </Words>
+      {caution !== "" && <Notice level="caution" message={caution} />}
+      {kind === "text" && <CardMessage row={row} />}
+    </Card>
+  );
+}

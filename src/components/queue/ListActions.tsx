@@ -1,0 +1,44 @@
+import { memo, type ReactElement } from "react";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { useUpload } from "@/hooks/useUpload";
+import { listReset } from "@/store/events";
+import { clearList } from "@/store/thunks/saving";
+import { ConfirmButton } from "../base/ConfirmButton";
+import { Row } from "../base/Row";
+import { WordButton } from "../base/WordButton";
+import type { KindProps } from "./QueueProps";
+
+interface ListActionsProps extends KindProps {
+  canReset: boolean;
+}
+
+export const ListActions = memo(function ListActions({
+  kind,
+  canReset
+}: ListActionsProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const upload = useUpload(kind);
+  const fileName = useAppSelector((state) => state.queues[kind]?.fileName ?? "this list");
+  return (
+    <Row spread>
+      <WordButton size="small" label="Upload CSV" onPress={upload} />
+      {canReset && (
+        <ConfirmButton
+          size="small"
+          tone="accent"
+          label="Reset to start"
+          question="Go back to the first contact?"
+          consequence="You lose your place, and which contacts are done or skipped. Your daily counts stay."
+          onConfirm={() => dispatch(listReset({ kind }))}
+        />
+      )}
+      <ConfirmButton
+        size="small"
+        label="Clear list"
+        question="Clear this list?"
+        consequence={`This deletes the contacts from ${fileName} and your place among them. Your own file isn't touched.`}
+        onConfirm={() => dispatch(clearList(kind))}
+      />
+    </Row>
+  );
+});

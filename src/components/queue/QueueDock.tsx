@@ -1,0 +1,68 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { QUEUE_WORDS } from "@/constants/queueWords";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { nameOrNumber } from "@/rules/names";
+import { contactSkipped, markedDone } from "@/store/events";
+import { selectAccess } from "@/store/selectors";
+import { retryAttempt, startNext } from "@/store/thunks/attempts";
+import type { ListRow } from "@/types/model";
+import { BigButton } from "../base/BigButton";
+import { Row } from "../base/Row";
+import { WordButton } from "../base/WordButton";
+import { Words } from "../base/Words";
+import { Dock } from "../shell/Dock";
+import type { QueueProps } from "./QueueProps";
+import { StartNotice } from "./StartNotice";
+import { UndoLine } from "./UndoLine";
+
+interface QueueDockProps extends QueueProps {
+  current: ListRow;
+}
+
+export function QueueDock({ current, ...list }: QueueDockProps): ReactElement {
+  const { kind, queue } = list;
+  const dispatch = useAppDispatch();
+  const unlocked = useAppSelector(selectAccess) === "open";
+  const awaiting = queue.attemptId !== null;
+
+  const skip = (): unknown => dispatch(contactSkipped({ kind }));
+  const open = (): void => {
+    const result = dispatch(awaiting ? retryAttempt(kind) : startNext(kind));
+    if (result === "needsSubscription") router.navigate("/paywall");
+  };
+
+  const above = (
+    <>
+      <StartNotice kind={kind} />
+      {awaiting ? (
+        <Row>
+          <Words fill strong numberOfLines={3}>
+            Did you finish with {nameOrNumber(current)}?
+          </Words>
+          <WordButton label="Skip" onPress={skip} />
+        </Row>
+      ) : (
+        <UndoLine {...list} />
+      )}
+    </>
+  );
+  return (
+    <Dock
+      above={above}
+      beside={
+        <BigButton
+          look="outlined"
+          label={awaiting ? "Retry" : "Skip"}
+          onPress={awaiting ? open : skip}
+        />
+      }
+    >
+      {awaiting ? (
+        <BigButton icon="check" label="Mark done" onPress={() => dispatch(markedDone({ kind }))} />
+      ) : (
+        <BigButton icon={unlocked ? kind : "lock"} label={QUEUE_WORDS[kind].start} onPress={open} />
+      )}
+    </Dock>
+  );
+}

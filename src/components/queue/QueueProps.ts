@@ -1,0 +1,12 @@
+import type { Queue } from "@/rules/queue";
+import type { ListRow, QueueKind } from "@/types/model";
+
+export interface KindProps {
+  kind: QueueKind;
+}
+
+/** A queue whose rows are loaded. */
+export interface QueueProps extends KindProps {
+  queue: Queue;
+  rows: readonly ListRow[];
+}

@@ -1,0 +1,29 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { QUEUE_WORDS } from "@/constants/queueWords";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { WRITE_A_MESSAGE } from "@/rules/template";
+import { selectAccess } from "@/store/selectors";
+import { checkEntitlement } from "@/store/thunks/entitlement";
+import { Notice } from "../base/Notice";
+import { WordButton } from "../base/WordButton";
+import type { KindProps } from "./QueueProps";
+
+/** Says why Start is locked, or why it did not work just now. */
+export function StartNotice({ kind }: KindProps): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const access = useAppSelector(selectAccess);
+  const problem = useAppSelector((state) => state.attempts.problems[kind]);
+
+  if (access === "locked") return <Notice level="info" message="Start needs a subscription." />;
+  if (access === "checking") return <Notice level="info" message="Checking your subscription…" />;
+  if (access === "unverified") {
+    const retry = <WordButton label="Retry" onPress={() => dispatch(checkEntitlement())} />;
+    return <Notice level="danger" message="Can't verify subscription" action={retry} />;
+  }
+  if (problem === "noMessage") {
+    const write = <WordButton label="Write it" onPress={() => router.navigate("/template")} />;
+    return <Notice level="danger" message={WRITE_A_MESSAGE} action={write} />;
+  }
+  return problem ? <Notice level="danger" message={QUEUE_WORDS[kind][problem]} /> : null;
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { useAppDispatch } from "@/hooks/useStore";
+import { loadRows } from "@/store/thunks/rows";
+import { BigButton } from "../base/BigButton";
+import { Body } from "../shell/Body";
+import { Dock } from "../shell/Dock";
+import { Trouble } from "../shell/Trouble";
+import { ListActions } from "./ListActions";
+import type { KindProps } from "./QueueProps";
+
+interface UnopenedListProps extends KindProps {
+  damaged: boolean;
+}
+
+export function UnopenedList({ kind, damaged }: UnopenedListProps): ReactElement {
+  const dispatch = useAppDispatch();
+  return (
+    <>
+      <Body>
+        <Trouble
+          title={damaged ? "This list is damaged" : "This list couldn't be read"}
+          message="It stays on this device until you clear or replace it. The rest of your data isn't affected."
+        />
+        <ListActions kind={kind} canReset={false} />
+      </Body>
+      <Dock>
+        <BigButton label="Retry" onPress={() => dispatch(loadRows(kind))} />
+      </Dock>
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ComponentType, ReactElement } from "react";
+import { useList } from "@/hooks/useList";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectQueue, selectRows } from "@/store/selectors";
+import { Working } from "../base/Working";
+import { EmptyQueue } from "./EmptyQueue";
+import type { KindProps, QueueProps } from "./QueueProps";
+import { UnopenedList } from "./UnopenedList";
+
+interface WithListProps extends KindProps {
+  show: ComponentType<QueueProps>;
+}
+
+/** Shows a view of a queue once its rows are loaded, and otherwise what stands in the way. */
+export function WithList({ kind, show: Loaded }: WithListProps): ReactElement {
+  const health = useList(kind);
+  const queue = useAppSelector((state) => selectQueue(state, kind));
+  const rows = useAppSelector((state) => selectRows(state, kind));
+  if (queue && rows) return <Loaded key={queue.id} kind={kind} queue={queue} rows={rows} />;
+  if (health === "empty") return <EmptyQueue kind={kind} />;
+  if (health === "loading") return <Working message="Opening your list…" />;
+  return <UnopenedList kind={kind} damaged={health === "damaged"} />;
+}

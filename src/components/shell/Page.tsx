@@ -1,0 +1,32 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MAX_PAGE_WIDTH } from "@/constants/tokens";
+import { coloured, useStyles } from "@/hooks/useStyles";
+
+/** The paper under every screen. It keeps clear of the system's bars and of the keyboard. */
+export function Page({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles(sheet);
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    // Android draws edge to edge and no longer resizes the window, so it needs the padding too.
+    <KeyboardAvoidingView behavior="padding" style={styles.paper}>
+      <View
+        role="main"
+        style={[
+          styles.column,
+          { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }
+        ]}
+      >
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const sheet = coloured((colours) =>
+  StyleSheet.create({
+    paper: { flex: 1, backgroundColor: colours.paper },
+    column: { flex: 1, width: "100%", maxWidth: MAX_PAGE_WIDTH, alignSelf: "center" }
+  })
+);

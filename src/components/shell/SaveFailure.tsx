@@ -1,0 +1,34 @@
+import { useIsFocused } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { SPACE } from "@/constants/tokens";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { saveAndSweep } from "@/store/thunks/saving";
+import { Card } from "../base/Card";
+import { Notice } from "../base/Notice";
+import { WordButton } from "../base/WordButton";
+
+const NOT_SAVED = "Your latest changes aren't saved. Free up some storage, then retry.";
+const NOT_DELETED = "A removed list is still in this device's storage.";
+
+export function SaveFailure(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const focused = useIsFocused();
+  const message = useAppSelector(
+    ({ runtime }) => (runtime.saveFailed && NOT_SAVED) || (runtime.deleteFailed && NOT_DELETED)
+  );
+  if (!message || !focused) return null;
+  return (
+    <Card style={styles.banner}>
+      <Notice
+        level="danger"
+        message={message}
+        action={<WordButton label="Retry" onPress={() => dispatch(saveAndSweep())} />}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: SPACE.lg, marginBottom: SPACE.sm, paddingVertical: SPACE.sm }
+});

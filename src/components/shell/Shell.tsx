@@ -1,0 +1,34 @@
+import { Figtree_400Regular } from "@expo-google-fonts/figtree/400Regular";
+import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold";
+import { useFonts } from "expo-font";
+import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import type { ReactElement } from "react";
+import { FONT } from "@/constants/tokens";
+import { useColours } from "@/hooks/useColours";
+import { useEntrance } from "@/hooks/useEntrance";
+import { useLifecycle } from "@/hooks/useLifecycle";
+import { useAppSelector } from "@/hooks/useStore";
+import { LaunchProblem } from "./LaunchProblem";
+import { Page } from "./Page";
+
+/** Shows the screens only once the saved data is open. */
+export function Shell(): ReactElement {
+  useLifecycle();
+  const [fontsLoaded, fontError] = useFonts({
+    [FONT.regular]: Figtree_400Regular,
+    [FONT.strong]: Figtree_600SemiBold
+  });
+  const launch = useAppSelector((state) => state.runtime.launch);
+  const animation = useEntrance();
+  const { paper } = useColours();
+
+  if (launch.phase === "reading" || !(fontsLoaded || fontError)) return <Page />;
+  if (launch.phase !== "ready") return <LaunchProblem hold={launch} />;
+  return (
+    <ThemeProvider
+      value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: paper } }}
+    >
+      <Stack screenOptions={{ headerShown: false, animation }} />
+    </ThemeProvider>
+  );
+}

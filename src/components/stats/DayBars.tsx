@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useAppSelector } from "@/hooks/useStore";
+import { dayLabel } from "@/rules/days";
+import { describeDay, STAT_FIELD } from "@/rules/stats";
+import { type DailyStat, QUEUE_KINDS } from "@/types/model";
+import { Accent } from "../base/Accent";
+import { Pile } from "../base/Pile";
+import { Row } from "../base/Row";
+import { Words } from "../base/Words";
+import { CountBar } from "./CountBar";
+
+interface DayBarsProps {
+  days: DailyStat[];
+}
+
+export function DayBars({ days }: DayBarsProps): ReactElement {
+  const today = useAppSelector((state) => state.runtime.today);
+  const most = Math.max(1, ...days.flatMap(({ calls, texts }) => [calls, texts]));
+  return (
+    <Pile role="list">
+      {days.map((day) => (
+        <Row
+          key={day.date}
+          accessible
+          role="listitem"
+          aria-label={`${dayLabel(day.date, today)}: ${describeDay(day)}`}
+        >
+          <Words style={styles.day}>{dayLabel(day.date, today)}</Words>
+          <View style={styles.bars}>
+            {QUEUE_KINDS.map((kind) => (
+              <Accent key={kind} kind={kind}>
+                <CountBar kind={kind} count={day[STAT_FIELD[kind]]} most={most} />
+              </Accent>
+            ))}
+          </View>
+        </Row>
+      ))}
+    </Pile>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { minWidth: 68 },
+  bars: { flex: 1 }
+});

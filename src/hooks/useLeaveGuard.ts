@@ -1,0 +1,24 @@
+import { useNavigation } from "expo-router";
+import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
+import { useState } from "react";
+
+interface LeaveGuard {
+  asking: boolean;
+  stay: () => void;
+  leave: () => void;
+}
+
+/** Holds up any way of leaving the screen, the system's back gesture included. */
+export function useLeaveGuard(active: boolean): LeaveGuard {
+  const navigation = useNavigation();
+  const [held, setHeld] = useState<NavigationAction | null>(null);
+  usePreventRemove(active, ({ data }) => setHeld(data.action));
+  return {
+    asking: held !== null,
+    stay: () => setHeld(null),
+    leave: (): void => {
+      setHeld(null);
+      if (held) navigation.dispatch(held);
+    }
+  };
+}

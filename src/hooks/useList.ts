@@ -1,0 +1,16 @@
+import { useEffect } from "react";
+import { type ListHealth, selectListHealth } from "@/store/selectors";
+import { loadRows } from "@/store/thunks/rows";
+import type { QueueKind } from "@/types/model";
+import { useAppDispatch, useAppSelector } from "./useStore";
+
+/** Has a queue's rows read from storage, and says how that stands. */
+export function useList(kind: QueueKind): ListHealth {
+  const dispatch = useAppDispatch();
+  const health = useAppSelector((state) => selectListHealth(state, kind));
+  const listId = useAppSelector((state) => state.queues[kind]?.id);
+  useEffect(() => {
+    if (health === "loading") void dispatch(loadRows(kind));
+  }, [dispatch, health, kind, listId]);
+  return health;
+}

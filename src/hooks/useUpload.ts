@@ -1,0 +1,11 @@
+import { router } from "expo-router";
+import { pickFile } from "@/store/thunks/preview";
+import type { QueueKind } from "@/types/model";
+import { useAppDispatch } from "./useStore";
+
+export function useUpload(kind: QueueKind): () => Promise<void> {
+  const dispatch = useAppDispatch();
+  return async () => {
+    if (await dispatch(pickFile(kind))) router.navigate("/import-preview");
+  };
+}
