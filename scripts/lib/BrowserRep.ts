@@ -1,0 +1,94 @@
+import type { Locator, Page } from "@playwright/test";
+import type { FakeBilling } from "../../dev/FakeBilling";
+import { entitlementOf, type Seed, storedEntries } from "../../dev/seed";
+
+export interface BrowserSeed extends Seed {
+  store?: Partial<Pick<FakeBilling, "failure" | "delayMs">>;
+  /** Stored values to put in place of the seed's own. */
+  overwrite?: Record<string, string>;
+}
+
+/** Works the demo build in a browser as a rep would. */
+export class BrowserRep {
+  /** Every tel: and sms: link that the page has asked the browser to open. */
+  readonly links: string[] = [];
+
+  private constructor(
+    readonly page: Page,
+    private readonly site: string
+  ) {}
+
+  static async on(page: Page, site: string): Promise<BrowserRep> {
+    const rep = new BrowserRep(page, site);
+    await page.exposeFunction("linkOpened", (url: string) => rep.links.push(url));
+    // This stands in for the dialer. Chromium's own "Open with" prompt would swallow later taps.
+    await page.addInitScript(`navigation.addEventListener("navigate", (event) => {
+      if (!/^(tel|sms):/.test(event.destination.url)) return;
+      event.preventDefault();
+      linkOpened(event.destination.url);
+    })`);
+    return rep;
+  }
+
+  /** Opens the app, as a fresh install unless a seed is given. */
+  async open(path: string, seed?: BrowserSeed): Promise<void> {
+    if (seed) {
+      const FakeBilling = JSON.stringify({ entitlement: entitlementOf(seed), ...seed.store });
+      await this.page.goto(`${this.site}/metadata.json`);
+      await this.page.evaluate((entries) => void Object.assign(localStorage, entries), {
+        ...storedEntries(seed),
+        FakeBilling,
+        ...seed.overwrite
+      });
+    }
+    await this.page.goto(this.site + path);
+  }
+
+  /** Screens further down the stack stay in the page, hidden. */
+  sees(text: string | RegExp): Locator {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true }).first();
+  }
+
+  button(name: string | RegExp): Locator {
+    return this.page.getByRole("button", { name, exact: true }).last();
+  }
+
+  async tap(...names: (string | RegExp)[]): Promise<void> {
+    for (const name of names) await this.button(name).click();
+  }
+
+  async upload(content: string | Uint8Array, name = "leads.csv"): Promise<void> {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent("filechooser"),
+      this.tap("Upload CSV")
+    ]);
+    await chooser.setFiles({ name, mimeType: "text/csv", buffer: Buffer.from(content) });
+  }
+
+  /** Hides and shows the tab, which is what a trip to the dialer looks like to a page. */
+  async leaveAndReturn(): Promise<void> {
+    await this.page.evaluate(LEAVE_AND_RETURN);
+  }
+
+  /** Uses up the browser's storage quota, so that the next longer write fails. */
+  async fillStorage(): Promise<void> {
+    await this.page.evaluate(() => {
+      for (let size = 1 << 22; size >= 1; size >>= 1) {
+        try {
+          localStorage.filler = (localStorage.filler ?? "") + "x".repeat(size);
+        } catch {}
+      }
+    });
+  }
+
+  stored(): Promise<string> {
+    return this.page.evaluate(() => JSON.stringify([{ ...localStorage }, { ...sessionStorage }]));
+  }
+}
+
+export const LEAVE_AND_RETURN = `for (const value of ["hidden", "visible"]) {
+  for (const name of ["visibilityState", "webkitVisibilityState"]) {
+    Object.defineProperty(document, name, { value, configurable: true });
+  }
+  document.dispatchEvent(new Event("visibilitychange"));
+}`;
