@@ -33,7 +33,7 @@ export function WordButton({
       style={({ pressed }) => [styles.button, (pressed || disabled) && styles.faded]}
     >
       {icon && <Icon name={icon} tone={tone} size={20} />}
-      <Words strong size={size} tone={tone}>
+      <Words strong size={size} tone={tone} style={styles.label}>
         {label}
       </Words>
     </GuardedPress>
@@ -43,10 +43,11 @@ export function WordButton({
 const styles = StyleSheet.create({
   button: {
     minHeight: TARGET,
-    minWidth: TARGET,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.xs
   },
+  // The short ones, such as Skip, all stand at the end of a line.
+  label: { minWidth: TARGET, textAlign: "right" },
   faded: { opacity: 0.55 }
 });

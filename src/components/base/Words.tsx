@@ -49,7 +49,8 @@ const styles = StyleSheet.create({
     fontFamily: FONT.regular,
     fontVariant: ["tabular-nums"],
     textAlign: "left",
-    flexShrink: 1
+    flexShrink: 1,
+    minWidth: 0
   },
   strong: { fontFamily: FONT.strong },
   fill: { flex: 1 }

@@ -1,5 +1,5 @@
-import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
-import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from "react";
+import type { ListRenderItem } from "@shopify/flash-list";
+import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { useAppSelector } from "@/hooks/useStore";
 import { findRows, searchEntries, type StateFilter } from "@/rules/search";
 import { counted } from "@/rules/text";
@@ -17,14 +17,12 @@ export function ContactBrowser({ kind, queue, rows }: QueueProps): ReactElement 
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState<StateFilter>("all");
   const [chosen, setChosen] = useState(-1);
-  const list = useRef<FlashListRef<number>>(null);
 
   const entries = useMemo(() => searchEntries(rows, region), [rows, region]);
   const found = useMemo(
     () => findRows(entries, queue.marks, query, filter),
     [entries, queue.marks, query, filter]
   );
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, filter]);
 
   const renderRow = useCallback<ListRenderItem<number>>(
     ({ item: index }) => {
@@ -45,7 +43,7 @@ export function ContactBrowser({ kind, queue, rows }: QueueProps): ReactElement 
     <>
       <SearchControls query={query} onQuery={setQuery} filter={filter} onFilter={setFilter} />
       <ListBody
-        ref={list}
+        topic={filter + query}
         data={found}
         renderItem={renderRow}
         ListHeaderComponent={<Hint aria-live="polite">{summary}</Hint>}

@@ -53,14 +53,6 @@ export function PreviewSummary({
       </Row>
       {unusable && <Notice level="danger" message={unusable} />}
       {children}
-      {offer && (
-        <OfferCard title="This file has more to use" sheet={sheet} choice={offer.choice}>
-          <WordButton
-            label="Use these columns"
-            onPress={() => dispatch(applyColumns(offer.choice))}
-          />
-        </OfferCard>
-      )}
       {list.guessedName && (
         <Notice
           level="info"
@@ -71,6 +63,14 @@ export function PreviewSummary({
         <ColumnSummary sheet={sheet} choice={choice} />
         <ChooseColumnsLink />
       </View>
+      {offer && (
+        <OfferCard title="Or use more of this file" sheet={sheet} choice={offer.choice}>
+          <WordButton
+            label="Use these columns"
+            onPress={() => dispatch(applyColumns(offer.choice))}
+          />
+        </OfferCard>
+      )}
     </Pile>
   );
 }

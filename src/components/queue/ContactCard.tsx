@@ -29,6 +29,7 @@ export function ContactCard({ kind, row, awaiting }: ContactCardProps): ReactEle
       <Words
         size={row.name.length > LONG_NAME ? "title" : "display"}
         tone={row.name ? "ink" : "inkSoft"}
+        numberOfLines={3}
         testID="current-name"
       >
         {row.name || "No name"}

@@ -13,8 +13,9 @@ export function QueueProgress({ queue }: Pick<QueueProps, "queue">): ReactElemen
   const { skippedManual, skippedEmpty, skippedDuplicate } = queue.tally;
   const counts = [
     remainingLabel(queue),
-    skippedManual > 0 && `${grouped(skippedManual)} skipped`,
-    `${counted(skippedEmpty, "empty row")} skipped`,
+    skippedManual > 0
+      ? `${grouped(skippedManual)} skipped · ${grouped(skippedEmpty)} empty`
+      : `${counted(skippedEmpty, "empty row")} skipped`,
     counted(skippedDuplicate, "duplicate")
   ];
   return (
@@ -26,7 +27,7 @@ export function QueueProgress({ queue }: Pick<QueueProps, "queue">): ReactElemen
         </Hint>
       </Row>
       <ProgressBar {...progressOf(queue)} />
-      <Hint>{counts.filter(Boolean).join(" · ")}</Hint>
+      <Hint>{counts.join(" · ")}</Hint>
     </Pile>
   );
 }

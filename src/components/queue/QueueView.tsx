@@ -58,6 +58,7 @@ export function QueueView(props: QueueProps): ReactElement {
   return (
     <>
       <ListBody
+        topic={queue.cursor}
         data={next}
         renderItem={renderLine}
         ListHeaderComponent={header}

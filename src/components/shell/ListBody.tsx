@@ -1,9 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { ReactElement, Ref } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import { SPACE } from "@/constants/tokens";
 
 interface ListBodyProps<Item> extends FlashListProps<Item> {
-  ref?: Ref<FlashListRef<Item>>;
+  /** The list goes back to its top whenever this changes. */
+  topic?: string | number;
 }
 
 const CONTENT = { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md };
@@ -11,9 +12,12 @@ const CONTENT = { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md };
 const STAY_PUT = { disabled: true };
 
 /** Body for a page made of rows. Only those in view are drawn. */
-export function ListBody<Item>(props: ListBodyProps<Item>): ReactElement {
+export function ListBody<Item>({ topic, ...props }: ListBodyProps<Item>): ReactElement {
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topic]);
   return (
     <FlashList
+      ref={list}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={CONTENT}

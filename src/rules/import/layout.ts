@@ -22,7 +22,7 @@ const SEP_LINE = /^"?sep=([,;\t|:~])"?[,;\t ]*\n/i;
 const HEAD_LENGTH = 128 * 1024;
 
 // What makes a row look like the header.
-const SCORE = { name: 2, phone: 2, exactPhone: 4, numbersBelow: 8 };
+const SCORE = { name: 2, phone: 2, exactPhone: 7, numbersBelow: 8 };
 
 function scoreOf(headings: Heading[], below: SheetRow[], region: Region): number {
   const overNumbers = ({ role }: Heading, column: number): boolean =>

@@ -39,7 +39,8 @@ function withoutPadding(record: string, padding: string): string {
 export function recordReader(text: string, delimiter: string): () => CsvRecord | null {
   const readQuotedCell = quotedCellReader(text, delimiter);
   const blankRun = new RegExp(`[\\s${delimiter}]*`, "y");
-  const content = new RegExp(`[^\\s"${delimiter}]`);
+  // Backticks are the fence round a list that was pasted from a chat.
+  const content = new RegExp(`[^\\s"\`${delimiter}]`);
   const padding = delimiter.repeat(PADDING_LENGTH);
   const find = (character: string, from: number): number => {
     const at = text.indexOf(character, from);

@@ -19,7 +19,7 @@ const LOOKALIKES: [pattern: string, reason: string][] = [
     "The spreadsheet shortened this number to %. Format the column as text and export again."
   ],
   ["-\\d+$", "The spreadsheet worked this number out as a sum: %. Format the column as text."],
-  [`(?:${DATE})(?:$|t\\d|,? \\d\\d?:| [a-z(])`, "% is a date, not a phone number."],
+  [`(?:${DATE})(?:$|t\\d|,?;| [a-z(])`, "% is a date, not a phone number."],
   [`(?:${OCTET}\\.){3}${OCTET}$`, "% is an IP address, not a phone number."],
   [
     "(?:[$€£¥] ?\\d.*|[\\d.,]+ ?[$€£¥%]|\\d{5,}\\.\\d\\d?|-\\d+\\.\\d+)$",

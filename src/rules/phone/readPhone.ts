@@ -34,10 +34,12 @@ const EXTENSION = new RegExp(
   `^(?:[\\s,;()./-]*${EXTENSION_WORD}[\\s.:=#-]*| +# ?(?=\\d{1,6}$)|(?:,+|p)(?=\\d{1,6}$))(\\d+)`,
   "i"
 );
-const FAX_BEFORE = /fax|^f[:.]/i;
+// "Tel/Fax" is a line that someone answers.
+const FAX_BEFORE = /(?:^|[^a-z/])(?:tele)?fax|^f[:.]/i;
 const FAX_AFTER = /^[\s(-]*fax\b(?![\s:.]*[+(\d])\)?/i;
 const GLUED_BEFORE = new RegExp(`${LETTER}-?$`, "i");
 const GLUED_AFTER = new RegExp(`^[.-]?${LETTER}`, "i");
+const MIXED_AFTER = /^[ )]+[a-z]+\d/i;
 const WORD_AFTER = new RegExp(`^[ )]+${LETTER}`, "i");
 const LABEL_BEFORE = new RegExp(`\\b${LABEL}[\\s:.-]*$`, "i");
 const LABEL_AFTER = new RegExp(`^[ .-]*${LABEL}\\b`, "i");
@@ -88,6 +90,7 @@ function hasLettersForDigits(before: string, number: string, after: string): boo
   const touchesBefore = /^\d/.test(number) && GLUED_BEFORE.test(short ? before.trimEnd() : before);
   if (touchesBefore && !LABEL_BEFORE.test(before)) return true;
   if (GLUED_AFTER.test(after)) return digits < FULL_DIGITS || !LABEL_AFTER.test(after);
+  if (MIXED_AFTER.test(after)) return digits < FULL_DIGITS;
   return short && WORD_AFTER.test(after) && !LABEL_AFTER.test(after);
 }
 

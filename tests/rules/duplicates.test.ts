@@ -1,0 +1,47 @@
+import { expect, test } from "vitest";
+import { carryOver } from "@/rules/carryOver";
+import { previewFile } from "@/rules/import/preview";
+import { lines } from "../support/importing";
+
+const listOf = (numbers, kind = "call", region = "US") =>
+  previewFile(Buffer.from(lines("phone", ...numbers)), kind, region).list;
+
+test.each([
+  ["US", ["+1 555 0100", "15550100"], "px"],
+  ["US", ["442079460018", "+44 20 7946 0018", "011 44 20 7946 0018"], "pxx"],
+  [
+    "US",
+    ["(415) 555-0142", "+1 415 555 0142", "1-415-555-0142", "(628) 555-0142", "555-0142"],
+    "pxxpp"
+  ],
+  ["GB", ["07700 900123", "+44 7700 900123", "0044 7700 900123", "07701 900123"], "pxxp"],
+  ["GB", ["415 555 0142", "+1 415 555 0142"], "pp"]
+])("in %s, %j is marked %s", (region, numbers, marks) =>
+  expect(listOf(numbers, "call", region).marks).toBe(marks)
+);
+
+test("each extension is a contact for calls, and the same contact for texts", () => {
+  const numbers = ["415-555-0142 x12", "415-555-0142 x340", "+14155550142 ext. 12", "415-555-0142"];
+  expect(listOf(numbers).marks).toBe("ppxp");
+  expect(listOf(numbers, "text").marks).toBe("pxxx");
+});
+
+test("a duplicate names the first row with its number", () => {
+  const { rows } = listOf(["4155550141", "4155550142", "4155550142", "4155550142"]);
+  expect(rows.map(({ duplicateOf }) => duplicateOf)).toEqual([null, null, 3, 3]);
+});
+
+test("progress carries over by number, whatever the spelling or order", () => {
+  const old = {
+    ...listOf(["4155550141", "4155550142", "4155550143", "4155550144 x1"]),
+    marks: "dspd"
+  };
+  const fresh = listOf([
+    "4155550143",
+    "+1 415 555 0142",
+    "4155550144 x2",
+    "14155550141",
+    "4155550141"
+  ]);
+  expect(carryOver(old, fresh, "US")).toEqual({ count: 2, marks: "pspdx" });
+});
