@@ -11,7 +11,9 @@ type Whereabouts =
   | { phase: "inactive"; since: number }
   | { phase: "promptClosed"; since: number }
   | { phase: "away" }
-  | { phase: "back" };
+  | { phase: "back" }
+  // Later trips away have nothing to do with the attempt. Only the composer can still settle it.
+  | { phase: "unsure" };
 
 export type Watch = Whereabouts & { opened: boolean };
 
@@ -23,21 +25,19 @@ export interface WatchEvent {
 export const NEW_WATCH: Watch = { phase: "here", opened: false };
 
 /**
- * One step of return detection. "returned" moves the queue on, and "unsure" leaves the decision to
- * the rep. Time comes only from the events, because Android stops timers in the background.
+ * One step of return detection. Until it gives "returned", the decision is the rep's.
+ * Time comes only from the events, because Android stops timers in the background.
  */
-export function detectReturn(
-  watch: Watch,
-  { type, at }: WatchEvent
-): Watch | "returned" | "unsure" {
+export function detectReturn(watch: Watch, { type, at }: WatchEvent): Watch | "returned" {
   const { opened } = watch;
+  const unsure: Watch = { phase: "unsure", opened };
   switch (type) {
     case "sent":
     case "unknown":
       return "returned";
 
     case "cancelled":
-      return "unsure";
+      return unsure;
 
     case "opened":
       if (watch.phase === "back") return "returned";
@@ -48,8 +48,9 @@ export function detectReturn(
 
     case "inactive":
     case "background":
+      if (watch.phase === "unsure") return watch;
       if (watch.phase === "promptClosed" && Math.abs(at - watch.since) > PROMPT_TO_CALL_MS)
-        return "unsure";
+        return unsure;
       if (type === "background" || watch.phase === "back") return { phase: "away", opened };
       if (watch.phase === "away" || watch.phase === "inactive") return watch;
       return { phase: "inactive", since: at, opened };

@@ -36,9 +36,6 @@ const slice = createSlice({
     watchMoved(state, { payload }: PayloadAction<Watch>) {
       if (state.watched) state.watched.watch = payload;
     },
-    watchEnded(state) {
-      state.watched = null;
-    },
     startRefused(
       state,
       { payload }: PayloadAction<events.InQueue & { problem: events.StartProblem }>
@@ -69,4 +66,4 @@ const slice = createSlice({
 });
 
 export const attemptsReducer = slice.reducer;
-export const { openingBegan, watchMoved, watchEnded, startRefused } = slice.actions;
+export const { openingBegan, watchMoved, startRefused } = slice.actions;

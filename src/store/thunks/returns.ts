@@ -2,7 +2,7 @@ import { detectReturn, type WatchEvent } from "@/rules/returnDetection";
 import type { Presence } from "@/types/device";
 import { type Attempt, returnDetected } from "../events";
 import type { RootState } from "../rootReducer";
-import { watchEnded, watchMoved } from "../slices/attempts";
+import { watchMoved } from "../slices/attempts";
 import type { AppThunk } from "../thunk";
 import { checkEntitlementIfDue } from "./entitlement";
 import { readSurroundings } from "./surroundings";
@@ -19,7 +19,6 @@ export function observe(type: WatchEvent["type"]): AppThunk {
     if (!watched || !isLive(getState(), watched.attempt)) return;
     const verdict = detectReturn(watched.watch, { type, at: now() });
     if (verdict === "returned") dispatch(returnDetected({ kind: watched.attempt.kind }));
-    else if (verdict === "unsure") dispatch(watchEnded());
     else dispatch(watchMoved(verdict));
   };
 }

@@ -1,0 +1,80 @@
+import { expect, test } from "vitest";
+import { contactChosen, contactSkipped, listReset, markedDone, stepUndone } from "@/store/events";
+import { retryAttempt, startNext } from "@/store/thunks/attempts";
+import { presenceChanged } from "@/store/thunks/returns";
+import { clearList, deleteAllData } from "@/store/thunks/saving";
+import { sampleCsv } from "../../dev/sampleLists";
+import { Device } from "../support/Device";
+import { BOTH_QUEUES, play, TRACES } from "../support/traces";
+
+const SEED = { call: { csv: sampleCsv(3) }, text: { csv: sampleCsv(3) }, template: "Hi {name}" };
+
+const actorOn = (device, kind) => ({
+  opens: device.opens,
+  pass: (milliseconds) => device.pass(0).then(() => device.pass(milliseconds)),
+  presence: (state) => device.do(presenceChanged(state)),
+  start: () => device.tap(startNext(kind)),
+  tapAgain: () => device.do(startNext(kind)).then(() => device.tap(markedDone({ kind }))),
+  retry: () => device.tap(retryAttempt(kind)),
+  done: () => device.tap(markedDone({ kind })),
+  skip: () => device.tap(contactSkipped({ kind })),
+  undo: () => device.tap(stepUndone({ kind })),
+  relaunch: () => device.launch(),
+  diskFull: () => device.failStorage("write"),
+  nearMidnight: () => (device.time = new Date().setHours(23, 59, 59, 0))
+});
+
+const outcome = (device, kind) => ({
+  position: device.position(kind),
+  count: device.state.stats.reduce((sum, { date }) => sum + device.count(kind, date), 0),
+  opens: device.opens.length,
+  asks: device.list(kind).status === "awaitingReturn"
+});
+
+test.each(TRACES)("trace $name", async ({ kind, events, expected }) => {
+  const device = await Device.with(SEED);
+  await play(events, actorOn(device, kind));
+  expect(outcome(device, kind)).toEqual(expected);
+  await device.launch();
+  expect(outcome(device, kind)).toEqual(expected);
+});
+
+test("trace 26: the older attempt in the other queue keeps its question", async () => {
+  const device = await Device.with(SEED);
+  for (const [kind, events] of Object.entries(BOTH_QUEUES))
+    await play(events, actorOn(device, kind));
+  expect(outcome(device, "call")).toEqual({ position: "1 / 3", count: 1, opens: 2, asks: true });
+  expect(outcome(device, "text")).toEqual({ position: "2 / 3", count: 1, opens: 2, asks: false });
+});
+
+test.each([
+  ["Reset", (device) => device.do(listReset({ kind: "call" }))],
+  ["a jump", (device) => device.do(contactChosen({ kind: "call", index: 2 }))],
+  ["Import", (device) => device.import("call", sampleCsv(3))],
+  [
+    "Clear list",
+    (device) => device.do(clearList("call")).then(() => device.import("call", sampleCsv(3)))
+  ],
+  [
+    "Delete all data",
+    (device) => device.do(deleteAllData()).then(() => device.import("call", sampleCsv(3)))
+  ]
+])("%s ends the attempt, and its return does nothing", async (_, end) => {
+  const device = await Device.with(SEED);
+  await play("start end opened background +40 active", {
+    ...actorOn(device, "call"),
+    end: () => end(device)
+  });
+  expect(device.list("call")).toMatchObject({ status: "ready", pendingIndex: null });
+});
+
+test("nothing opens until the attempt is on disk, and a trip away meanwhile is not a return", async () => {
+  const device = await Device.with(SEED);
+  let finishWrite;
+  device.onStorage = (_operation, _key, perform) =>
+    new Promise((resolve) => (finishWrite = () => resolve(perform())));
+  await play("start +1 retry background +9 active", actorOn(device, "call"));
+  expect(device.opens).toEqual([]);
+  await play("finishWrite opened", { ...actorOn(device, "call"), finishWrite });
+  expect(outcome(device, "call")).toEqual({ position: "1 / 3", count: 1, opens: 1, asks: true });
+});

@@ -1,0 +1,129 @@
+import { randomUUID } from "node:crypto";
+import { localDay } from "@/rules/days";
+import { positionLabel } from "@/rules/queue";
+import { STAT_FIELD, statFor } from "@/rules/stats";
+import { createAppStore } from "@/store/createStore";
+import { selectContactList } from "@/store/selectors";
+import { draftDiscarded } from "@/store/slices/draft";
+import { importList } from "@/store/thunks/importList";
+import { launch } from "@/store/thunks/launch";
+import { pickFile } from "@/store/thunks/preview";
+import { loadRows } from "@/store/thunks/rows";
+import { claimTap } from "@/store/thunks/taps";
+import { FakeBilling } from "../../dev/FakeBilling";
+import { entitlementOf, storedEntries } from "../../dev/seed";
+
+export const NEVER = () => new Promise(() => {});
+export const settle = () => new Promise((resolve) => setImmediate(resolve));
+
+/** The real store on a device that a test controls: its disk, clock, picker, dialer and composer. */
+export class Device {
+  time = Date.now();
+  timers = [];
+  billing = new FakeBilling();
+  /** Each request to the dialer or the composer, with the means to settle it. */
+  opens = [];
+  /** Wraps every storage operation. A test replaces it to fail, stall or count them. */
+  onStorage = (operation, key, perform) => perform();
+
+  constructor(entries = {}) {
+    this.disk = new Map(Object.entries(entries));
+    this.billing.entitlement = entitlementOf({});
+  }
+
+  static async with(seed) {
+    const device = new Device(storedEntries(seed));
+    device.billing.entitlement = entitlementOf(seed);
+    await device.launch();
+    return device;
+  }
+
+  /** Starts the app afresh. Whatever the one before was doing stops where it is. */
+  async launch() {
+    const alive =
+      (work) =>
+      async (...args) =>
+        this.store === store ? work(...args) : NEVER();
+    const storage = (operation, perform) =>
+      alive((key, value) => this.onStorage(operation, key, () => perform(key, value)));
+    const open = (kind) =>
+      alive(
+        (number, body) =>
+          new Promise((resolve, reject) => this.opens.push({ kind, number, body, resolve, reject }))
+      );
+    this.timers = [];
+    const store = createAppStore({
+      storage: {
+        read: storage("read", (key) => this.disk.get(key) ?? null),
+        write: storage("write", (key, value) => void this.disk.set(key, value)),
+        remove: storage("remove", (key) => void this.disk.delete(key)),
+        keys: storage("keys", () => [...this.disk.keys()])
+      },
+      picker: { pick: async () => this.file, sweep() {} },
+      billing: this.billing,
+      openDialer: open("call"),
+      openComposer: open("text"),
+      regionCode: () => "US",
+      newId: randomUUID,
+      now: () => this.time,
+      wait: (milliseconds) =>
+        new Promise((resolve) => this.timers.push({ due: this.time + milliseconds, resolve }))
+    });
+    this.store = store;
+    await this.do(launch());
+    await this.do(loadRows("call"), loadRows("text"));
+  }
+
+  get state() {
+    return this.store.getState();
+  }
+
+  async do(...actions) {
+    for (const action of actions) this.store.dispatch(action);
+    await settle();
+  }
+
+  /** As a button does it. Resolves to whether the tap was taken. */
+  async tap(action) {
+    const taken = this.store.dispatch(claimTap());
+    if (taken) await this.do(action);
+    return taken;
+  }
+
+  async pass(milliseconds) {
+    this.time += milliseconds;
+    for (const { due, resolve } of this.timers) if (due <= this.time) resolve();
+    this.timers = this.timers.filter(({ due }) => due > this.time);
+    await settle();
+  }
+
+  async pick(kind, content, name = "new.csv") {
+    this.file = { name, bytes: Buffer.from(content) };
+    await this.do(pickFile(kind));
+    await this.pass(100);
+  }
+
+  async import(kind, content, keepProgress = false) {
+    await this.pick(kind, content);
+    const imported = await this.store.dispatch(importList({ keepProgress }));
+    await this.do(draftDiscarded(), loadRows(kind));
+    return imported;
+  }
+
+  failStorage(...operations) {
+    this.onStorage = (operation, _, perform) =>
+      operations.includes(operation) ? Promise.reject(new Error("disk")) : perform();
+  }
+
+  list(kind) {
+    return selectContactList(this.state, kind);
+  }
+
+  position(kind) {
+    return positionLabel(this.state.queues[kind]);
+  }
+
+  count(kind, day = localDay(this.time)) {
+    return statFor(this.state.stats, day)[STAT_FIELD[kind]];
+  }
+}
