@@ -1,0 +1,6 @@
+import { expect, test } from "@jest/globals";
+import { journeys } from "../support/journeys";
+import { PhoneRep } from "./PhoneRep";
+
+for (const [name, journey] of Object.entries(journeys(expect)))
+  test(name, () => journey(new PhoneRep()));

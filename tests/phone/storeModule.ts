@@ -1,0 +1,3 @@
+import { FakeBilling } from "../../dev/FakeBilling";
+
+export const billing = new FakeBilling();
