@@ -18,7 +18,7 @@ async function main(wanted: string[]): Promise<void> {
     await Promise.all(
       SIZES.map(async (viewport) => {
         const page = await browser.newPage({ viewport, deviceScaleFactor: 2, locale: "en-US" });
-        await stage(await BrowserRep.on(page, site.url), scene);
+        await stage(new BrowserRep(page, site.url), scene);
         for (const colorScheme of SCHEMES) {
           const file = `${name}-${viewport.width}-${colorScheme}.png`;
           await page.emulateMedia({ colorScheme });

@@ -8,30 +8,27 @@ export interface BrowserSeed extends Seed {
   overwrite?: Record<string, string>;
 }
 
+// This stands in for the dialer. Chromium's own "Open with" prompt would swallow later taps.
+const CATCH_LINKS = `navigation.addEventListener("navigate", (event) => {
+  if (!/^(tel|sms):/.test(event.destination.url)) return;
+  event.preventDefault();
+  linkOpened(event.destination.url);
+})`;
+
 /** Works the demo build in a browser as a rep would. */
 export class BrowserRep {
   /** Every tel: and sms: link that the page has asked the browser to open. */
   readonly links: string[] = [];
 
-  private constructor(
+  constructor(
     readonly page: Page,
     private readonly site: string
   ) {}
 
-  static async on(page: Page, site: string): Promise<BrowserRep> {
-    const rep = new BrowserRep(page, site);
-    await page.exposeFunction("linkOpened", (url: string) => rep.links.push(url));
-    // This stands in for the dialer. Chromium's own "Open with" prompt would swallow later taps.
-    await page.addInitScript(`navigation.addEventListener("navigate", (event) => {
-      if (!/^(tel|sms):/.test(event.destination.url)) return;
-      event.preventDefault();
-      linkOpened(event.destination.url);
-    })`);
-    return rep;
-  }
-
-  /** Opens the app, as a fresh install unless a seed is given. */
+  /** Opens the app, once for each page. Without a seed the storage is left as it is. */
   async open(path: string, seed?: BrowserSeed): Promise<void> {
+    await this.page.exposeFunction("linkOpened", (url: string) => this.links.push(url));
+    await this.page.addInitScript(CATCH_LINKS);
     if (seed) {
       const FakeBilling = JSON.stringify({ entitlement: entitlementOf(seed), ...seed.store });
       await this.page.goto(`${this.site}/metadata.json`);

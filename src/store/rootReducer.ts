@@ -25,7 +25,8 @@ const slices = combineReducers({
 export type RootState = ReturnType<typeof slices>;
 
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
-  if (state && savedStateLoaded.match(action)) return { ...state, ...action.payload };
+  if (state && savedStateLoaded.match(action))
+    return slices({ ...state, ...action.payload }, action);
   // Every slice that holds the rep's data starts again, including any that is added later.
   if (state && allDataDeleted.match(action)) return slices({ runtime: state.runtime }, action);
   return slices(state, action);

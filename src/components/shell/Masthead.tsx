@@ -7,7 +7,7 @@ import { TopBar } from "./TopBar";
 export function Masthead({ children }: PropsWithChildren): ReactElement {
   return (
     <TopBar>
-      <Words fill size="title" role="heading" style={styles.name}>
+      <Words fill size="title" role="heading" aria-level={1} style={styles.name}>
         Dialstep
       </Words>
       {children}

@@ -21,7 +21,7 @@ export function SubPage({ title, kind = "call", children }: SubPageProps): React
       <Page>
         <TopBar>
           <IconButton icon="back" label="Back" onPress={goBack} />
-          <Words strong role="heading">
+          <Words strong role="heading" aria-level={1}>
             {title}
           </Words>
         </TopBar>
