@@ -5,9 +5,9 @@ const IDENTIFIER = "com.dialstep.app";
 const PAPER = { light: "#FAF5EC", dark: "#191816" };
 
 // A development build fetches its code from Metro. A release has no use for the network at all.
-const NETWORK = process.env.DIALSTEP_DEV_BUILD === "1" ? [] : ["INTERNET"];
+const RELEASE = process.env.DIALSTEP_DEV_BUILD !== "1";
 const UNNEEDED = [
-  ...NETWORK,
+  ...(RELEASE ? ["INTERNET"] : []),
   "SYSTEM_ALERT_WINDOW",
   "VIBRATE",
   "READ_EXTERNAL_STORAGE",
@@ -71,7 +71,8 @@ const config: ExpoConfig = {
       }
     ],
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
-    "./plugins/withoutDataTransfer"
+    "./plugins/withoutDataTransfer",
+    ...(RELEASE ? ["./plugins/withoutLocalNetwork"] : [])
   ]
 };
 
