@@ -14,6 +14,8 @@ const UNMARKED = new RegExp(
   `^(?:${NO}|${anyOf("-*, none, null, nan, #?n/?a, unknown, ok, allow(?:ed)?, clear, clean, callable, subscribed, opted.?in, not (?:found|listed|set|on .*), ☐")})\\.?$`
 );
 
+/** A flag or status column repeats a few values, and each need only be judged once. */
+const REMEMBERED_VALUES = 50;
 const MAX_STATUS_LENGTH = 120;
 const WORTH_READING = /\bd(?:o|n[cd])|\bn[aeio]|opt|unsub|tps|block|black|stop|keine/i;
 // "Do not call before 10" is advice, and "not on DNC" is the opposite of a mark.
@@ -68,7 +70,7 @@ export function optOutReader(
       if (cleared.has(cell)) continue;
       const mark = check(cell);
       if (mark) return mark;
-      cleared.add(cell);
+      if (cleared.size < REMEMBERED_VALUES) cleared.add(cell);
     }
     return undefined;
   };

@@ -7,6 +7,8 @@ export interface QuotedCell {
   stray?: boolean;
 }
 
+/** Far more than any name or number needs. */
+const MAX_MENDED_LENGTH = 2000;
 const QUOTE_RUN = /"+/y;
 
 /** Where a match of a sticky pattern at `from` ends, or `from` when there is none. */
@@ -33,7 +35,7 @@ function afterClosingQuote(text: string, opening: number): number {
 export function quotedCellReader(text: string, delimiter: string): (quote: number) => QuotedCell {
   const restOfCell = new RegExp(`[^${delimiter}\\n]*`, "y");
   const withInnerQuotes = new RegExp(
-    `"(?:(?![${delimiter}] *")[^\\n]){0,2000}?"(?=[${delimiter}\\n]|$)`,
+    `"(?:(?![${delimiter}] *")[^\\n]){0,${MAX_MENDED_LENGTH}}?"(?=[${delimiter}\\n]|$)`,
     "y"
   );
   const isEdge = (character: string | undefined): boolean =>
@@ -56,7 +58,7 @@ export function quotedCellReader(text: string, delimiter: string): (quote: numbe
 
     const wrappedEnd = endOfMatch(withInnerQuotes, text, quote);
     end = wrappedEnd > quote ? wrappedEnd : endOfMatch(restOfCell, text, quote);
-    const written = text.slice(quote, end);
+    const written = text.slice(quote, Math.min(end, quote + MAX_MENDED_LENGTH));
     const lone = !written.includes('"', 1);
     const value = wrappedEnd > quote ? written.slice(1, -1) : written.slice(lone ? 1 : 0);
     return { start, end, mended: `"${value.replaceAll('"', '""')}"`, stray: true };

@@ -3,23 +3,27 @@ import type { Phone } from "@/types/model";
 import { withoutPlus } from "./format";
 import type { Region } from "./regions";
 
-/** Two spellings of one number end in the same five digits. */
-const SHARED_ENDING = 5;
 /** The last four digits never change how the start of a number is read. */
 const INERT_ENDING = 4;
 
 /** Gives equal strings for the same number and extension. */
 export type Identify = (phone: Phone) => string;
 
+// Two spellings of one number end in the same five digits, or six when neither is very short.
+function sharedEndingOf(phones: readonly Phone[]): number {
+  return phones.every(({ phoneKey }) => phoneKey.length >= 8) ? 6 : 5;
+}
+
 /**
  * Makes a comparer for the given phones, and only for those. Parsing is most of an import's cost,
  * so a number is parsed only when a differently spelled one ends like it.
  */
 export function identifierFor(phones: readonly Phone[], region: Region): Identify {
+  const sharedEnding = sharedEndingOf(phones);
   const spellingByEnding = new Map<string, string | null>();
   const international = new Set<string>();
   for (const { phoneKey } of phones) {
-    const ending = phoneKey.slice(-SHARED_ENDING);
+    const ending = phoneKey.slice(-sharedEnding);
     const seen = spellingByEnding.get(ending);
     spellingByEnding.set(ending, seen === undefined || seen === phoneKey ? phoneKey : null);
     if (phoneKey[0] === "+") international.add(phoneKey);
@@ -40,7 +44,7 @@ export function identifierFor(phones: readonly Phone[], region: Region): Identif
   };
 
   return ({ phoneKey, extension }) => {
-    const number = spellingByEnding.get(phoneKey.slice(-SHARED_ENDING)) ?? inFull(phoneKey);
+    const number = spellingByEnding.get(phoneKey.slice(-sharedEnding)) ?? inFull(phoneKey);
     return extension ? `${number},${extension}` : number;
   };
 }

@@ -1,15 +1,17 @@
-import { createReducer } from "@reduxjs/toolkit";
+import { type CaseReducer, createReducer, original, type PayloadAction } from "@reduxjs/toolkit";
 import { addToDay, withoutOldDays } from "@/rules/stats";
-import { attemptFailed, attemptStarted, launched } from "../events";
+import type { DailyStat } from "@/types/model";
+import { type Attempt, attemptFailed, attemptStarted, launched } from "../events";
 import { NOTHING_SAVED } from "../persistence/stateFormat";
+
+function counting(change: 1 | -1): CaseReducer<DailyStat[], PayloadAction<Attempt>> {
+  return (stats, { payload: { countedOn, kind } }) =>
+    countedOn ? addToDay(original(stats) ?? stats, countedOn, kind, change) : stats;
+}
 
 export const statsReducer = createReducer(NOTHING_SAVED.stats, (builder) => {
   builder
-    .addCase(attemptStarted, (stats, { payload: { countedOn, kind } }) =>
-      countedOn ? addToDay(stats, countedOn, kind, 1) : stats
-    )
-    .addCase(attemptFailed, (stats, { payload: { countedOn, kind } }) =>
-      countedOn ? addToDay(stats, countedOn, kind, -1) : stats
-    )
+    .addCase(attemptStarted, counting(1))
+    .addCase(attemptFailed, counting(-1))
     .addCase(launched, (stats, { payload }) => withoutOldDays(stats, payload.today));
 });
