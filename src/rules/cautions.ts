@@ -14,7 +14,8 @@ export function numberCaution(phoneKey: string, region: Region): string | null {
     return "This number may have an extra digit after its country code.";
   if (parsed.countryCallingCode !== "1") {
     if (parsed.number === `+${phoneKey}`) return "This number may have lost its leading +.";
-    if (digitsOf(parsed.formatNational()) === `0${phoneKey}`)
+    // The option drops the zero only where it may be left off, as on Indian mobiles.
+    if (digitsOf(parsed.formatNational({ nationalPrefix: false })) === `0${phoneKey}`)
       return "This number may have lost its leading zero.";
   }
   return parsed.isValid() ? null : "This number doesn't match any known area or range.";

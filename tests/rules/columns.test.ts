@@ -64,6 +64,8 @@ describe("the offer finds Ann Lee on 415-555-0142", () => {
     ["Japanese", "氏名,電話番号,携帯電話", `Ann Lee,${A},${B}`],
     ["Korean", "이름,전화번호", `Ann Lee,${B}`],
     ["a language we have no words for", "Jina,Kitambulisho,Simu", `Ann Lee,100231998,${B}`],
+    ["Contact No.", "Company,Contact Person,Contact No.", "Acme,Ann Lee,4155550142"],
+    ["a contact's type", "Name,Phone (Day Time),Type", `Ann Lee,${B},Assistant Manager`],
     ["bare Work and Home", "Contact,Work,Home", `Ann Lee,${B},${A}`],
     [
       "a heading that mentions its code",

@@ -163,6 +163,7 @@ test.each([
   ["PK\x03\x04\x14\0", /workbook.*CSV/],
   [Buffer.from("d0cf11e0a1b11ae1", "hex"), /workbook.*CSV/],
   ["BEGIN:VCARD\nTEL:+14155550142", /vCard.*CSV/],
+  [CLEAN.replace(/.+/g, '"$&"'), /packed into one cell/],
   ["%PDF-1.7", /PDF.*CSV/],
   [Buffer.from(CLEAN, "utf16le"), /save as CSV UTF-8/]
 ])("refusal %#: says what the file is", (content, message) =>

@@ -1,3 +1,5 @@
+import { getCountries, getExampleNumber } from "libphonenumber-js/min";
+import examples from "libphonenumber-js/mobile/examples";
 import { describe, expect, test } from "vitest";
 import { numberCaution } from "@/rules/cautions";
 import { dialString } from "@/rules/phone/format";
@@ -76,6 +78,8 @@ test.each([
   ["5550110 5550111", "5550110"],
   ["555-0110/0111", "5550110"],
   ["555-0110; 555-0111", "5550110"],
+  ["12345 / 12346", "12345"],
+  ["[415] 555-0142 x", "4155550142"],
   ["12345", "12345"],
   ["123456789012345", "123456789012345"]
 ])("%j is dialed as %s", (cell, number) => expect(dialed(cell)).toBe(number));
@@ -150,6 +154,7 @@ test.each([
   ["1234567890123456", /more than 15/],
   ["1234 5678 9012 3456", /more than 15/],
   ["+44 20 7946 0018 12", /extra digits/],
+  ["94107 415-555-0142", /extra digits/],
   ["n/a", /no digits/],
   ["9".repeat(401), /too long/]
 ])("%j is refused: %s", (cell, reason) => expect(readPhone(cell, "US")).toMatch(reason));
@@ -171,7 +176,25 @@ test.each([
 test.each([
   ["4155550142", "US"],
   ["14155550142", "US"],
+  ["9876543210", "IN"],
   ["02079460018", "GB"],
   ["+442079460018", undefined],
   ["5550142", undefined]
 ])("%s in %s gets none", (number, region) => expect(numberCaution(number, region)).toBeNull());
+
+test("every country's example number reads whole, alone and before a second number", () => {
+  for (const region of getCountries()) {
+    const example = getExampleNumber(region, examples);
+    for (const spelling of [example.formatNational(), example.formatInternational()]) {
+      const number = spelling.replace(/[^+\d]/g, "");
+      if (number.length < 7) continue;
+      expect([dialed(spelling, region), dialed(spelling, "US")]).toEqual([number, number]);
+      for (const between of [" / ", ", ", " ", " - "]) {
+        expect(dialed(spelling + between + spelling, region)).toBeOneOf([
+          number,
+          expect.stringMatching(/digits/)
+        ]);
+      }
+    }
+  }
+});

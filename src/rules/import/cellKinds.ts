@@ -1,4 +1,4 @@
-import { numberCaution } from "../cautions";
+import { isValidPhoneNumber } from "libphonenumber-js/min";
 import { LOCAL_DIGITS } from "../phone/firstNumber";
 import { isPhone, readPhone } from "../phone/readPhone";
 import type { Region } from "../phone/regions";
@@ -24,7 +24,7 @@ export function holdsNumber(cell: string, region: Region): boolean {
 export function isSurelyNumber(cell: string, region: Region): boolean {
   const reading = holdsNumber(cell, region) ? readPhone(cell, region) : null;
   if (!isPhone(reading)) return false;
-  if (region && numberCaution(reading.phoneKey, region) === null) return true;
+  if (isValidPhoneNumber(reading.phoneKey, region)) return true;
   return isSpelledAsPhone(reading.phoneRaw) && !OTHER_SHAPES.test(reading.phoneRaw);
 }
 

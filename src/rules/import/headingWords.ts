@@ -37,7 +37,7 @@ export const NOT_THE_CONTACT =
   inhaber, betreuer, propriet, propietario, responsa, eigenaar`);
 
 export const NEVER_A_PHONE =
-  within(`_u?u?ids?_, _date_, _datum_, _fecha_, _time_, timestamp, created,
+  within(`_u?u?ids?_, _date_, _datum_, _fecha_, (?<!day|night)_time_, timestamp, created,
   updated, modified, birth, _dob_, _zip, postal, _post ?code_, _plz_, _ip_, _imei_, _serial_, duration`);
 
 /** Numbers of other kinds, unless the heading also says phone. */

@@ -19,9 +19,15 @@ const SHIFTED =
   "This row has more cells than the others, so its number is uncertain. A name or note may need quotes.";
 const BETWEEN_NUMBERS = /[,;|/\n]|:::| or /;
 const NOT_FOR_CALLS = /fax|pager|assist/i;
+const LINE_LABEL = /^(?:mobile|cell|landline|home|work|(?:\w+ )?fax)$/i;
 const MOBILE_LABEL = /mobil|cell|m[oó]vil|handy|portable|iphone/i;
 
-const isDigitsOnly = ({ samples }: Column): boolean => samples.every((cell) => /^\d+$/.test(cell));
+// "Prefix" may be a title or an area code, and "Type" may describe the contact and not the line.
+function isMeantAsPart({ key, samples }: Column): boolean {
+  if (key === "prefix") return samples.some((cell) => /^(?:\+|00)/.test(cell));
+  if (key === "type" || key === "label") return samples.some((cell) => LINE_LABEL.test(cell));
+  return samples.length > 0;
+}
 
 // A bare "Ext" belongs to the nearest landline before it, never to a mobile beside that.
 function ownerOfExtension(extension: Column, lines: Column[]): Column | undefined {
@@ -31,12 +37,7 @@ function ownerOfExtension(extension: Column, lines: Column[]): Column | undefine
 
 function partOf(columns: Column[], phone: Column, role: PartRole): number | undefined {
   const parts = columns.filter(
-    (column) =>
-      column.role === role &&
-      column !== phone &&
-      column.samples.length > 0 &&
-      // Bare digits under "Prefix" could as well be an area code.
-      !(column.key === "prefix" && isDigitsOnly(column))
+    (column) => column.role === role && column !== phone && isMeantAsPart(column)
   );
   if (parts.length === 0) return undefined;
   const named = parts.filter(({ stem }) => stem === phone.stem);

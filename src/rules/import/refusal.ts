@@ -9,4 +9,6 @@ export const EMPTY_FILE = "This file is empty. Export the list again and choose 
 export const TOO_LARGE = "This file is larger than 2 MB. Export fewer columns, or split the list.";
 export const TOO_MANY_ROWS = `This file has more than ${grouped(MAX_ROWS)} rows. Split it into smaller lists.`;
 export const TOO_MANY_COLUMNS = `This file has more than ${grouped(MAX_COLUMNS)} columns. Export only the names and numbers.`;
+export const ONE_COLUMN =
+  "Each row of this file is packed into one cell. Split it with your spreadsheet's Text to Columns, then save as CSV.";
 export const SAVE_AS_UTF8 = "Open it in your spreadsheet app and save as CSV UTF-8.";

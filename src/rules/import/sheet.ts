@@ -5,7 +5,14 @@ import { type Heading, readHeading } from "./headings";
 import { hidesRows } from "./hiddenRows";
 import { findLayout } from "./layout";
 import { otherFormatMessage } from "./otherFormats";
-import { EMPTY_FILE, Refusal, TOO_LARGE, TOO_MANY_COLUMNS, TOO_MANY_ROWS } from "./refusal";
+import {
+  EMPTY_FILE,
+  ONE_COLUMN,
+  Refusal,
+  TOO_LARGE,
+  TOO_MANY_COLUMNS,
+  TOO_MANY_ROWS
+} from "./refusal";
 import { readRows, type SheetRow } from "./rows";
 
 export interface Column extends Heading {
@@ -65,6 +72,13 @@ export function readSheet(bytes: Uint8Array, region: Region): Sheet {
   if (all.length === 0) throw new Refusal(EMPTY_FILE);
   if (rows.length > MAX_ROWS) throw new Refusal(TOO_MANY_ROWS);
   if (all.some((row) => row.cells.length > MAX_COLUMNS)) throw new Refusal(TOO_MANY_COLUMNS);
+
+  if (
+    all.length > 1 &&
+    all.every(({ cells }) => cells.length === 1 && /[,;\t]/.test(cells.join()))
+  ) {
+    throw new Refusal(ONE_COLUMN);
+  }
 
   const hiding = rows.find((row) => hidesRows(row, layout, region));
   if (hiding) {

@@ -1,4 +1,5 @@
 import { isValidPhoneNumber, validatePhoneNumberLength } from "libphonenumber-js/min";
+import { MAX_DIGITS } from "@/constants/limits";
 import { digitsOf } from "./format";
 import { callingCodeOf, type Region } from "./regions";
 
@@ -12,6 +13,7 @@ const CLOSED_SHAPES = [
   /^(?:\(?(?:\+|00)?1\)?[ .-]?)?\(?[2-9]\d\d\)?[ ./-]{0,3}\d{3}[ ./-]{0,3}\d{4}(?!\d)/,
   /^[2-9]\d\d[.-]\d{4}(?= )/,
   /^[2-9]\d\d \d{4}(?=[ -]+\d{3}[ .-]\d{4})/,
+  /^[1-9]\d{4,}(?= \/ )/,
   /^(?!00|011)\d{7,}(?=[ -]+\d{7})/
 ];
 const INTERNATIONAL = /^\(?(?:\+|00|011)/;
@@ -20,6 +22,7 @@ const GAP = /[ ()./-]+/g;
 interface Cut {
   left: string;
   gap: string;
+  right: string;
   leftDigits: number;
   rightDigits: number;
 }
@@ -28,13 +31,15 @@ function cutsOf(run: string, digits: number): Cut[] {
   return Array.from(run.matchAll(GAP), ({ 0: gap, index }): Cut => {
     const left = run.slice(0, index);
     const leftDigits = digitsOf(left).length;
-    return { left, gap, leftDigits, rightDigits: digits - leftDigits };
+    const right = run.slice(index + gap.length);
+    return { left, gap, right, leftDigits, rightDigits: digits - leftDigits };
   }).filter(({ leftDigits }) => leftDigits >= LOCAL_DIGITS);
 }
 
 // A slash or a bracket may follow an area code ("030 / 23125 101") or a whole number.
 function endsNumber({ left, gap, leftDigits, rightDigits }: Cut): boolean {
-  if (!/[/(]/.test(gap)) return false;
+  // A lone digit before a bracket, as in "8 (912)", may be the start of the next number.
+  if (!gap.includes("/") && (!gap.includes("(") || /\D\d$/.test(left))) return false;
   if (leftDigits >= FULL_DIGITS) return true;
   return !INTERNATIONAL.test(left) && (rightDigits >= LOCAL_DIGITS || !left.includes("/"));
 }
@@ -71,13 +76,19 @@ export function firstNumber(run: string, region: Region): string | null {
   if (atMark) return firstNumber(atMark.left, region);
   if (digits.length <= FULL_DIGITS || !isTooLong(run, digits, region)) return run;
 
+  // A foreign number that has lost its "+" only seems too long.
+  if (isValidPhoneNumber(`+${digits.replace(/^00/, "")}`)) return run;
   const whole = cutsOf(run, digits.length).filter(({ left }) => isValidPhoneNumber(left, region));
-  if (whole.length === 0) return run;
+  if (whole.length === 0) {
+    const twoNumbersLong = digits.length >= 2 * LOCAL_DIGITS && digits.length <= MAX_DIGITS;
+    return twoNumbersLong && run !== digits && !INTERNATIONAL.test(run) ? null : run;
+  }
   // Where numbers vary in length, several cuts can be valid. The second number's zero settles it.
-  const pairs = whole.filter(({ rightDigits }) => rightDigits >= LOCAL_DIGITS);
-  const clear =
-    pairs.length > 1
-      ? pairs.filter(({ left, gap }) => run[left.length + gap.length] === "0")
-      : pairs;
+  const pairs = whole.filter(
+    ({ right }) =>
+      isValidPhoneNumber(right, region) ||
+      (right[0] === "0" && digitsOf(right).length >= LOCAL_DIGITS)
+  );
+  const clear = pairs.length > 1 ? pairs.filter(({ right }) => right[0] === "0") : pairs;
   return clear.length === 1 && clear[0] ? clear[0].left : null;
 }

@@ -19,7 +19,7 @@ const MAX_CELL_LENGTH = 400;
 
 const LETTER = "[a-z\\u00c0-\\u052f]";
 const LABEL = anyOf(`tel, telephone, phone, ph, cell, mobile, mob, home, work, office, direct, main,
-  or, and, after, before, [chmtw]`);
+  or, and, after, before, [chmtwx]`);
 const EXTENSION_WORD =
   anyOf(`extension, extn?, ex, xt?, poste, durchwahl, dw, ramal, anexo, interno,
   int, доб, вн, 内線, 分机, 转`);
@@ -31,7 +31,7 @@ const BRACKETED_TRUNK = /^(\D*(?:00 ?|011 ?)?\d{1,3}\)?)[ .-]*\(0\)[ .-]*/;
 const NUMBERED_LABEL = /^[a-z #]*\d(?:st|nd|rd|th)?[a-z ]*:/i;
 const TIME_OF_DAY = / \(?\d\d?(?:-\d\d?)?(?::\d\d|[ap]m\b|st\b|nd\b|rd\b|th\b)| 24\/7\b/gi;
 const EXTENSION = new RegExp(
-  `^(?:[\\s,;()./-]*${EXTENSION_WORD}[\\s.:=#-]*| +# ?(?=\\d{1,6}$)|(?:,+|p)(?=\\d{1,6}$))(\\d+)`,
+  `^(?:[\\s,;()./-]*${EXTENSION_WORD}[\\s.:=#-]*| +# ?(?=\\d{1,6}$)|(?:,+|[;p])(?=\\d{1,6}$))(\\d+)`,
   "i"
 );
 // "Tel/Fax" is a line that someone answers.
@@ -74,7 +74,7 @@ function unwrap(cell: string): string {
     text = plainCharacters(text)
       .replace(SPREADSHEET_WRAPPING, "")
       .replace(/%2b/gi, "+")
-      .replace(/%20|_/g, " ")
+      .replace(/%20|[_[\]]/g, " ")
       .replace(NUMBERED_LABEL, (label) => label.replace(/\d/, ""))
       .replace(TIME_OF_DAY, ";");
   }
