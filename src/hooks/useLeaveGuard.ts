@@ -1,6 +1,7 @@
 import { useNavigation } from "expo-router";
 import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
-import { useState } from "react";
+import { useEffect, useState } from "react";
+import { holdBrowserExits } from "@/services/browserExits";
 
 interface LeaveGuard {
   asking: boolean;
@@ -13,6 +14,10 @@ export function useLeaveGuard(active: boolean): LeaveGuard {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
   usePreventRemove(active, ({ data }) => setHeld(data.action));
+  useEffect(
+    () => (active ? holdBrowserExits(() => navigation.goBack()) : undefined),
+    [active, navigation]
+  );
   return {
     asking: held !== null,
     stay: () => setHeld(null),

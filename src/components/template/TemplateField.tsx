@@ -25,7 +25,12 @@ export function TemplateField({ body, problem, onChange }: TemplateFieldProps): 
   const count = characterCount(body);
 
   const insert = (token: Token): void => {
-    const inserted = insertToken(body, selection.current, token);
+    // A browser moves the caret without an event after a paste, but can be asked where it is.
+    const {
+      selectionStart: start = selection.current.start,
+      selectionEnd: end = selection.current.end
+    } = input.current as { selectionStart?: number; selectionEnd?: number };
+    const inserted = insertToken(body, { start, end }, token);
     selection.current = { start: inserted.caret, end: inserted.caret };
     onChange(inserted.body);
     setForced(selection.current);
