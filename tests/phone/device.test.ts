@@ -130,3 +130,11 @@ test("Manage subscription opens this phone's store", async () => {
     IOS ? "apps.apple.com/account/subscriptions" : "play.google.com/store/account/subscriptions"
   );
 });
+
+test("no value is short enough for iOS to move it into its manifest", async () => {
+  const rep = await repAt("/queue/call", { call: { csv: sampleCsv(2000) } });
+  await rep.tap("Clear list", "Clear list");
+  const state = await AsyncStorage.getItem("dialstep:state");
+  expect(JSON.parse(state).call).toBeNull();
+  expect(state.length).toBeGreaterThan(1024);
+});

@@ -127,3 +127,13 @@ test.each(["dialstep:rows", STATE_KEY])(
     expect([device.list("call"), diskOf(device)]).toEqual([list, disk]);
   }
 );
+
+test("a Clear list that was not saved keeps its rows, even when reads show it as saved", async () => {
+  const device = await launchedWith({});
+  device.onStorage = (operation, _, perform) => {
+    if (operation === "write") return Promise.reject(new Error("full"));
+    return operation === "read" ? "{}" : perform();
+  };
+  await device.do(clearList("call"));
+  expect(device.disk.has(ROWS_KEY)).toBe(true);
+});

@@ -11,6 +11,8 @@ export interface StateWriter {
   /** Whether the latest state reached the disk. */
   settled: () => Promise<boolean>;
   retry: () => Promise<boolean>;
+  /** The last state known to have reached the disk. */
+  confirmed: () => string | null;
   /** Notes what was just read, so that the same is not written back. */
   foundOnDisk: (text: string | null) => void;
 }
@@ -18,19 +20,20 @@ export interface StateWriter {
 export function createStateWriter(storage: Storage, report: (saved: boolean) => void): StateWriter {
   const inTurn = takingTurns();
   let wanted: string | null = null;
-  let onDisk: string | null = null;
+  let confirmed: string | null = null;
+  let saved = true;
   let latest = Promise.resolve(true);
 
   const catchUp = async (): Promise<boolean> => {
     const text = wanted;
-    if (text !== null && text !== onDisk) {
-      // After a failure the disk may hold either value.
-      onDisk = await storage.write(STATE_KEY, text).then(
-        () => text,
-        () => null
+    // After a failure the disk may hold either value, so even the same text is written again.
+    if (text !== null && (text !== confirmed || !saved)) {
+      saved = await storage.write(STATE_KEY, text).then(
+        () => true,
+        () => false
       );
+      if (saved) confirmed = text;
     }
-    const saved = text === null || text === onDisk;
     report(saved);
     return saved;
   };
@@ -39,12 +42,14 @@ export function createStateWriter(storage: Storage, report: (saved: boolean) => 
   return {
     retry,
     settled: () => latest,
-    write(saved): Promise<boolean> {
-      wanted = encodeState(saved);
+    confirmed: () => confirmed,
+    write(state): Promise<boolean> {
+      wanted = encodeState(state);
       return retry();
     },
     foundOnDisk(text): void {
-      onDisk = text;
+      confirmed = text;
+      saved = true;
     }
   };
 }

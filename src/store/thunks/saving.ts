@@ -7,7 +7,7 @@ import type { AppThunk } from "../thunk";
 
 /** Deletes the rows of every list that neither the disk nor the running app refers to. */
 export function sweepRows(): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { storage, withRows }) => {
+  return async (dispatch, getState, { storage, writer, withRows }) => {
     const sweep = async (): Promise<void> => {
       const keys = await storage.keys();
       const unused = QUEUE_KINDS.flatMap((kind) => {
@@ -20,8 +20,10 @@ export function sweepRows(): AppThunk<Promise<boolean>> {
           .map((key) => ({ key, id: key.slice(prefix.length) }));
         return lists.filter(({ id }) => id !== queues[kind]?.id);
       });
-      const onDisk = unused.length > 0 ? await storage.read(STATE_KEY) : null;
-      for (const { key, id } of unused) if (!onDisk?.includes(`"${id}"`)) await storage.remove(key);
+      if (unused.length === 0) return;
+      // A read alone will not do: after a failed write, iOS answers with the unwritten value.
+      const onDisk = `${await storage.read(STATE_KEY)}${writer.confirmed()}`;
+      for (const { key, id } of unused) if (!onDisk.includes(`"${id}"`)) await storage.remove(key);
     };
     const deleted = await withRows(sweep).then(
       () => true,
