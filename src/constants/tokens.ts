@@ -44,4 +44,5 @@ export const BORDER = 1.5;
 export const TARGET = 48;
 export const MAIN_TARGET = 64;
 export const MAX_PAGE_WIDTH = 560;
+export const MAX_TEXT_SCALE = 2;
 export const FONT = { regular: "Figtree_400Regular", strong: "Figtree_600SemiBold" } as const;

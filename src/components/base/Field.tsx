@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
-import { BORDER, CORNER, FONT, SPACE, TARGET } from "@/constants/tokens";
+import { BORDER, CORNER, FONT, MAX_TEXT_SCALE, SPACE, TARGET } from "@/constants/tokens";
 import { useColours } from "@/hooks/useColours";
 import { coloured, useStyles } from "@/hooks/useStyles";
 
@@ -16,7 +16,7 @@ export function Field({ label, invalid, ...input }: FieldProps): ReactElement {
   return (
     <TextInput
       aria-label={label}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       placeholderTextColor={colours.inkSoft}
       cursorColor={colours.accent}
       style={[styles.field, input.multiline && styles.multiline, invalid && styles.invalid]}

@@ -33,7 +33,7 @@ export function WordButton({
       style={({ pressed }) => [styles.button, (pressed || disabled) && styles.faded]}
     >
       {icon && <Icon name={icon} tone={tone} size={20} />}
-      <Words strong size={size} tone={tone} style={styles.label}>
+      <Words strong size={size} tone={tone} style={!label.includes(" ") && styles.oneWord}>
         {label}
       </Words>
     </GuardedPress>
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACE.xs
   },
-  // The short ones, such as Skip, all stand at the end of a line.
-  label: { minWidth: TARGET, textAlign: "right" },
+  // These, such as Skip, are narrower than a thumb and all stand at the end of a line.
+  oneWord: { minWidth: TARGET, textAlign: "right" },
   faded: { opacity: 0.55 }
 });

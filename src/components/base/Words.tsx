@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
-import { FONT, type Tone } from "@/constants/tokens";
+import { FONT, MAX_TEXT_SCALE, type Tone } from "@/constants/tokens";
 import { useColours } from "@/hooks/useColours";
 
 interface WordsProps extends TextProps {
@@ -22,7 +22,7 @@ export function Words({
   const color = useColours()[tone];
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[
         styles.base,
         sizes[size],

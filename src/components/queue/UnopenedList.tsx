@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useAppDispatch } from "@/hooks/useStore";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { loadRows } from "@/store/thunks/rows";
 import { BigButton } from "../base/BigButton";
 import { Body } from "../shell/Body";
@@ -14,6 +14,7 @@ interface UnopenedListProps extends KindProps {
 
 export function UnopenedList({ kind, damaged }: UnopenedListProps): ReactElement {
   const dispatch = useAppDispatch();
+  const readable = useAppSelector((state) => state.queues[kind] !== null);
   return (
     <>
       <Body>
@@ -23,9 +24,11 @@ export function UnopenedList({ kind, damaged }: UnopenedListProps): ReactElement
         />
         <ListActions kind={kind} canReset={false} />
       </Body>
-      <Dock>
-        <BigButton label="Retry" onPress={() => dispatch(loadRows(kind))} />
-      </Dock>
+      {readable && (
+        <Dock>
+          <BigButton label="Retry" onPress={() => dispatch(loadRows(kind))} />
+        </Dock>
+      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { MAX_TEXT_SCALE } from "@/constants/tokens";
 import { useAppSelector } from "@/hooks/useStore";
 import { dayLabel } from "@/rules/days";
 import { describeDay, STAT_FIELD } from "@/rules/stats";
@@ -14,8 +15,11 @@ interface DayBarsProps {
   days: DailyStat[];
 }
 
+const DAY_WIDTH = 68;
+
 export function DayBars({ days }: DayBarsProps): ReactElement {
   const today = useAppSelector((state) => state.runtime.today);
+  const { fontScale } = useWindowDimensions();
   const most = Math.max(1, ...days.flatMap(({ calls, texts }) => [calls, texts]));
   return (
     <Pile role="list">
@@ -26,7 +30,9 @@ export function DayBars({ days }: DayBarsProps): ReactElement {
           role="listitem"
           aria-label={`${dayLabel(day.date, today)}: ${describeDay(day)}`}
         >
-          <Words style={styles.day}>{dayLabel(day.date, today)}</Words>
+          <Words style={{ minWidth: DAY_WIDTH * Math.min(fontScale, MAX_TEXT_SCALE) }}>
+            {dayLabel(day.date, today)}
+          </Words>
           <View style={styles.bars}>
             {QUEUE_KINDS.map((kind) => (
               <Accent key={kind} kind={kind}>
@@ -41,6 +47,5 @@ export function DayBars({ days }: DayBarsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  day: { minWidth: 68 },
   bars: { flex: 1 }
 });
