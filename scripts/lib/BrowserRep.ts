@@ -15,6 +15,13 @@ const CATCH_LINKS = `navigation.addEventListener("navigate", (event) => {
   linkOpened(event.destination.url);
 })`;
 
+const LEAVE_AND_RETURN = `for (const value of ["hidden", "visible"]) {
+  for (const name of ["visibilityState", "webkitVisibilityState"]) {
+    Object.defineProperty(document, name, { value, configurable: true });
+  }
+  document.dispatchEvent(new Event("visibilitychange"));
+}`;
+
 /** Works the demo build in a browser as a rep would. */
 export class BrowserRep {
   /** Every tel: and sms: link that the page has asked the browser to open. */
@@ -82,10 +89,3 @@ export class BrowserRep {
     return this.page.evaluate(() => JSON.stringify([{ ...localStorage }, { ...sessionStorage }]));
   }
 }
-
-export const LEAVE_AND_RETURN = `for (const value of ["hidden", "visible"]) {
-  for (const name of ["visibilityState", "webkitVisibilityState"]) {
-    Object.defineProperty(document, name, { value, configurable: true });
-  }
-  document.dispatchEvent(new Event("visibilitychange"));
-}`;

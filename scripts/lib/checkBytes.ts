@@ -21,7 +21,7 @@ export interface CheckResult extends Partial<ImportReport> {
   columns?: { phones: string; names: string };
 }
 
-export function previewBytes(
+function previewBytes(
   bytes: Uint8Array | null,
   { kind, region, suggested }: CheckOptions
 ): Preview {

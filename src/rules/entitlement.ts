@@ -1,8 +1,8 @@
 import type { EntitlementCache } from "@/types/model";
 import { DAY_MS } from "./days";
 
-export const GRACE_MS = 3 * DAY_MS;
-export const RECHECK_MS = 60 * 60 * 1000;
+const GRACE_MS = 3 * DAY_MS;
+const RECHECK_MS = 60 * 60 * 1000;
 
 /** How the latest question to the store went. */
 export type StoreContact = "asking" | "answered" | "unreachable";

@@ -2,9 +2,9 @@ import type { OpenOutcome, Presence } from "@/types/device";
 
 // Both are estimates that only a phone can confirm: see docs/07-release-checklist.md.
 /** Inactive for this long, once the link has opened, is a call and not iOS's "Call?" prompt. */
-export const SHORTEST_CALL_MS = 5000;
+const SHORTEST_CALL_MS = 5000;
 /** After an accepted prompt, the call screen takes over within this time. */
-export const PROMPT_TO_CALL_MS = 2000;
+const PROMPT_TO_CALL_MS = 2000;
 
 type Whereabouts =
   | { phase: "here" }

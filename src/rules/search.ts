@@ -6,7 +6,7 @@ import { plainCharacters } from "./phone/plainCharacters";
 import { callingCodeOf, type Region } from "./phone/regions";
 import { fold } from "./text";
 
-export const STATE_FILTERS = {
+const STATE_FILTERS = {
   all: Object.values(MARK).join(""),
   pending: MARK.pending,
   done: MARK.done,

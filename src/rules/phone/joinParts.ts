@@ -1,7 +1,7 @@
 import { parsePhoneNumberFromString } from "libphonenumber-js/min";
 import type { Phone } from "@/types/model";
 import { FULL_DIGITS } from "./firstNumber";
-import { digitsOf } from "./format";
+import { digitsOf, withoutPlus } from "./format";
 import { aboutCell } from "./notNumbers";
 import { plainCharacters } from "./plainCharacters";
 import { toPhone } from "./readPhone";
@@ -19,20 +19,23 @@ const droppedByShape = new Map<string, number>();
 
 // Britain drops its leading zero, Italy keeps it, and some cells repeat the code.
 function nationalPart(digits: string, code: string): string {
-  const shape = `${code} ${digits.length} ${digits.slice(0, code.length + 1)}`;
+  // Digits that look like the code may be an area code, which the next two settle.
+  const start = digits.slice(0, digits.startsWith(code) ? code.length + 2 : 2);
+  const shape = `${code} ${digits.length} ${start}`;
   const dropped = droppedByShape.get(shape);
   if (dropped !== undefined) return digits.slice(dropped);
   const parsed = parsePhoneNumberFromString(digits, { defaultCallingCode: code });
   if (parsed?.countryCallingCode !== code) return digits;
   const national = parsed.nationalNumber;
-  if (!digits.startsWith(code) && digits.endsWith(national) && parsed.isValid()) {
+  if (digits.endsWith(national) && parsed.isValid()) {
     droppedByShape.set(shape, digits.length - national.length);
   }
   return national;
 }
 
 function digitsIn(cell: string): string {
-  return cell && digitsOf(/\d+(?:-\d+)?/.exec(plainCharacters(cell.slice(0, 80)))?.[0] ?? "");
+  if (/^\+?\d*$/.test(cell)) return withoutPlus(cell);
+  return digitsOf(/\d+(?:-\d+)?/.exec(plainCharacters(cell.slice(0, 80)))?.[0] ?? "");
 }
 
 /** Puts together a number that the file splits over columns. */

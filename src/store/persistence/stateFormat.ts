@@ -11,7 +11,7 @@ import {
 
 /** The one small value that holds everything that changes, so that it all changes together. */
 export const STATE_KEY = "dialstep:state";
-export const FORMAT = 1;
+const FORMAT = 1;
 
 export interface SavedState {
   queues: Record<QueueKind, Queue | null>;
