@@ -56,6 +56,7 @@ export class WebRep extends BrowserRep {
 
 export const test = base.extend({
   site: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from it.
     async ({}, provide) => {
       const site = await serve("dist/demo");
       await provide(site.url);
