@@ -6,17 +6,11 @@ import { CSV_TYPES } from "./csvTypes";
 
 // The library copies the file into the cache. On iOS it does so from a first copy that the system
 // puts in the app's tmp/<bundle id>-Inbox, and it removes neither.
-function foldersWithCopies(): Directory[] {
-  const cached = new Directory(Paths.cache, "DocumentPicker");
-  if (Platform.OS !== "ios") return [cached];
+function* foldersWithCopies(): Generator<Directory | File> {
+  yield new Directory(Paths.cache, "DocumentPicker");
+  if (Platform.OS !== "ios") return;
   const temporary = new Directory(Paths.document.parentDirectory, "tmp");
-  const entries = temporary.exists ? temporary.list() : [];
-  return [
-    cached,
-    ...entries
-      .filter((entry) => entry instanceof Directory)
-      .filter(({ name }) => name.endsWith("-Inbox"))
-  ];
+  yield* temporary.list().filter(({ name }) => name.endsWith("-Inbox"));
 }
 
 // Only the app's own folders are deleted, never the address that the picker returned.
