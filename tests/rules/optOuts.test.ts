@@ -13,6 +13,7 @@ test.each([
   ["DoNotCall", "1"],
   ["do_not_contact", "yes"],
   ["DNC", "x"],
+  ["Do Not Fax or Call", "y"],
   ["Do not allow Phone Calls", "Do Not Allow"],
   ["Opted Out", "2026-03-14"],
   ["Nicht anrufen", "WAHR"],
@@ -26,6 +27,7 @@ test.each([
 
 test.each([
   ["Do Not Text", "Y"],
+  ["Opted out by SMS", "1"],
   ["SMS Opt Out", "true"],
   ["sms_opt_out__c", "1"],
   ["Accepts SMS Marketing", "no"],
@@ -40,6 +42,7 @@ test.each([
   ["Do Not Call", " no "],
   ["Do Not Call", ""],
   ["DNC", "Allow"],
+  ["DNC Status", "OK to call"],
   ["DNC Checked", "yes"],
   ["Email Opt Out", "true"],
   ["Do Not Email", "true"],

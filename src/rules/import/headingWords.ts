@@ -100,7 +100,7 @@ const OUT = anyOf(
 );
 
 const refusal = (channel: string): string =>
-  `_(?:do ?not|don ?t|never) ?(?:allow )?${channel}_, _${channel} ?(?:marketing )?${OUT}_, _${OUT} (?:of |from )?${channel}_`;
+  `_(?:do ?not|don ?t|never) ?(?:allow |(?:(?:e ?)?mail|fax|text) (?:or )?)*${channel}_, _${channel} ?(?:marketing )?${OUT}_, _${OUT} (?:of |from |by )?(?:all )?${channel}_`;
 const consent = (channel: string): RegExp =>
   within(`_${channel} (?:marketing )?(?:opt(?:ed)? ?in|consent|allowed|permission|ok)_,
     _(?:ok to|can|may|allows?|accepts|consent to|opt(?:ed)? ?in(?: to)?) ${channel}_`);
@@ -116,7 +116,7 @@ export const NO_CONTACT = within(`${refusal(CALLS)}, _dnc_, _dnd_, _c?tps_, ^_no
 
 /** "DNC checked" says that a list was searched, not that the contact is on it. */
 export const ABOUT_A_CHECK = within(
-  `_(?:dnc|c?tps|do not call) (?:last |list )?(?:check|scrub|screen|verif|clear)`
+  `_(?:dnc|c?tps|do not call) (?:last |list )?(?:check|scrub|screen|verif|clear|updated|modified)`
 );
 
 // A plain no under one of these does the same.

@@ -36,10 +36,10 @@ const entriesOf = <Key extends Role>(table: Record<Key, RegExp>): [Role, RegExp]
 
 // The first match decides.
 const ROLES: [Role, RegExp][] = [
-  ["ruledOut", WORDS.NOT_THE_CONTACT],
   ["ruledOut", WORDS.ABOUT_A_CHECK],
   ["noContact", WORDS.NO_CONTACT],
   ["noTexts", WORDS.NO_TEXTS],
+  ["ruledOut", WORDS.NOT_THE_CONTACT],
   ["ruledOut", WORDS.NEVER_A_PHONE],
   ["textConsent", WORDS.TEXT_CONSENT],
   ["contactConsent", WORDS.CONTACT_CONSENT],

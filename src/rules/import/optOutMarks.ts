@@ -11,7 +11,7 @@ const NO = anyOf(
 const PLAIN_NO = new RegExp(`^(?:${NO}|opted.?out|unsubscribed|declined|denied|revoked)\\.?$`);
 // Under an opt-out heading anything else counts as a yes: a date, an "x", a word we don't know.
 const UNMARKED = new RegExp(
-  `^(?:${NO}|${anyOf("-*, none, null, nan, #?n/?a, unknown, ok, allow(?:ed)?, clear, clean, callable, subscribed, opted.?in, not (?:found|listed|set|on .*), ☐")})\\.?$`
+  `^(?:${NO}|${anyOf("-*, none, null, nan, #?n/?a, unknown, ok, allow(?:ed)?, clear, clean, callable, subscribed, opted.?in, safe, (?:can|ok to) (?:call|text|contact), not (?:dnc|found|listed|set|on .*), ☐")})\\.?$`
 );
 
 /** A flag or status column repeats a few values, and each need only be judged once. */
