@@ -1,6 +1,6 @@
 import { parsePhoneNumberFromString } from "libphonenumber-js/min";
 import type { ListRow, RowNote } from "@/types/model";
-import { looksGarbled } from "./names";
+import { looksGarbled } from "./garbled";
 import { digitsOf } from "./phone/format";
 import type { Region } from "./phone/regions";
 

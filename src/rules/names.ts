@@ -1,6 +1,6 @@
 import type { ListRow } from "@/types/model";
 import { shownNumber } from "./phone/format";
-import { anyOf, isPlainAscii } from "./text";
+import { anyOf } from "./text";
 
 const TITLE = new RegExp(
   `^${anyOf(`mr, mrs, ms, mx, miss, dr, dra, doctor, prof, professor, rev, fr, sir, dame, capt, hon,
@@ -13,19 +13,6 @@ const SUFFIX = new RegExp(
   "i"
 );
 const INITIAL = /^.\.$/;
-
-const GARBLED = new RegExp(
-  [
-    // Characters that were lost, or that no text holds.
-    "[\\ufffd\\x80-\\x9f]|\\?\\?|[a-z]\\?[a-z]",
-    // UTF-8 read a byte at a time: "Ã©".
-    "[Â-ÅÐÑâ][\\xa1-\\xbf€‚ƒ„…†‡ˆ‰Š‹ŒŽ˜™š›œžŸ]",
-    // Another alphabet read as Western letters: "Èâàí".
-    "[\\xa1-\\xff]{4}",
-    // A symbol or a capital where an accented letter was: "Tom‡s", "JosŽ", "Micha³".
-    "[ƒ†‡ˆ‰˜¤¦¨¬¯¸]|[a-z][ŽŸŠŒ‚³¹¿¼¾±¶]|[£¥][a-z]"
-  ].join("|")
-);
 
 function wordsOf(text: string): string[] {
   return text.split(" ").filter((word) => word !== "");
@@ -45,10 +32,6 @@ export function firstNameIn(name: string): string {
   if (!after && words.length <= 1) return written.join(" ");
   const given = after ? words : words.slice(0, -1);
   return given.find((word) => !INITIAL.test(word)) ?? words.join(" ");
-}
-
-export function looksGarbled(name: string): boolean {
-  return (name.includes("?") || !isPlainAscii(name)) && GARBLED.test(name);
 }
 
 /** The number stands in for a blank name. */

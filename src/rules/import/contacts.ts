@@ -1,7 +1,7 @@
 import type { ImportReport, ListRow, Phone, QueueKind, RowNote } from "@/types/model";
 import type { MarkedRows } from "../carryOver";
 import { MARK, tallyOf } from "../marks";
-import { looksGarbled } from "../names";
+import { looksGarbled } from "../garbled";
 import { identifierFor } from "../phone/identify";
 import { isPhone } from "../phone/readPhone";
 import { isPlainAscii } from "../text";

@@ -4,7 +4,7 @@ import { FULL_DIGITS } from "./firstNumber";
 import { digitsOf, withoutPlus } from "./format";
 import { aboutCell } from "./notNumbers";
 import { plainCharacters } from "./plainCharacters";
-import { toPhone } from "./readPhone";
+import { toPhone } from "./toPhone";
 import { callingCodeOf } from "./regions";
 
 /** The cells that hold the rest of a number. Each may be blank. */

@@ -1,16 +1,11 @@
-import {
-  MAX_DIGITS,
-  MAX_EXTENSION_DIGITS,
-  MAX_SPELLING_LENGTH,
-  MIN_DIGITS
-} from "@/constants/limits";
 import type { Phone } from "@/types/model";
 import { anyOf } from "../text";
 import { firstNumber, FULL_DIGITS, LOCAL_DIGITS } from "./firstNumber";
 import { digitsOf } from "./format";
 import { aboutCell, lookalikeReason } from "./notNumbers";
-import { plainCharacters } from "./plainCharacters";
-import { callingCodeOf, type Region } from "./regions";
+import type { Region } from "./regions";
+import { toPhone } from "./toPhone";
+import { unwrap } from "./unwrap";
 
 /** A number, the reason why the cell holds none, or null for a blank cell. */
 export type PhoneReading = Phone | string | null;
@@ -25,11 +20,6 @@ const EXTENSION_WORD =
   int, доб, вн, 内線, 分机, 转`);
 
 const RUN = /(?:\(? ?\+[ (]*|\( ?)?\d(?:[\d ()./-]*\d)?/;
-const SPREADSHEET_WRAPPING = /^[='"‘’`\s]+|["'\s]+$/g;
-const AS_A_QUANTITY = /^(\+?\d{5,})[.,]0{1,2}$|^(\d{1,3}(?:[,'’]\d{3}){2,})(?:\.0+)?$/;
-const BRACKETED_TRUNK = /^(\D*(?:00 ?|011 ?)?\d{1,3}\)?)[ .-]*\(0\)[ .-]*/;
-const NUMBERED_LABEL = /^[a-z #]*\d(?:st|nd|rd|th)?[a-z ]*:/i;
-const TIME_OF_DAY = / \(?\d\d?(?:-\d\d?)?(?::\d\d|[ap]m\b|st\b|nd\b|rd\b|th\b)| 24\/7\b/gi;
 const EXTENSION = new RegExp(
   `^(?:[\\s,;()./-]*${EXTENSION_WORD}[\\s.:=#-]*| +# ?(?=\\d{1,6}$)|(?:,+|[;p])(?=\\d{1,6}$))(\\d+)`,
   "i"
@@ -46,41 +36,6 @@ const LABEL_AFTER = new RegExp(`^[ .-]*${LABEL}\\b`, "i");
 
 export function isPhone(reading: PhoneReading): reading is Phone {
   return reading !== null && typeof reading !== "string";
-}
-
-/** Holds a spelled number to the digit limits. Every Phone is made here. */
-export function toPhone(spelling: string, extension: string): Phone | string {
-  const digits = digitsOf(spelling);
-  const international = spelling.includes("+");
-  if (digits.length < MIN_DIGITS)
-    return aboutCell(`% has fewer than ${MIN_DIGITS} digits.`, spelling);
-  if (digits.length > MAX_DIGITS)
-    return aboutCell(`% has more than ${MAX_DIGITS} digits.`, spelling);
-  if (international && !callingCodeOf(digits))
-    return aboutCell("% starts with an unknown country code.", spelling);
-  if (extension.length > MAX_EXTENSION_DIGITS)
-    return `The extension has more than ${MAX_EXTENSION_DIGITS} digits.`;
-  const phoneKey = international ? `+${digits}` : digits;
-  return {
-    phoneRaw: spelling.length > MAX_SPELLING_LENGTH ? phoneKey : spelling,
-    phoneKey,
-    extension
-  };
-}
-
-function unwrap(cell: string): string {
-  let text = cell.trim();
-  if (/[^\d ().+-]/.test(text)) {
-    text = plainCharacters(text)
-      .replace(SPREADSHEET_WRAPPING, "")
-      .replace(/%2b/gi, "+")
-      .replace(/%20|[_[\]]/g, " ")
-      .replace(NUMBERED_LABEL, (label) => label.replace(/\d/, ""))
-      .replace(TIME_OF_DAY, ";");
-  }
-  if (text.includes("(0)")) text = text.replace(BRACKETED_TRUNK, "$1 ");
-  const quantity = AS_A_QUANTITY.exec(text);
-  return quantity ? (quantity[1] ?? digitsOf(quantity[2] ?? "")) : text;
 }
 
 // Words may stand beside a number as its label, but not inside it.
