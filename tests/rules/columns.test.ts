@@ -162,6 +162,8 @@ describe("a number split over columns", () => {
     ["country_code,phone", "+1,1 415 555 0142", "+14155550142"],
     ["country_code,phone", "US,415 555 0142", "4155550142"],
     ["Billing Country Code,phone", "44,415 555 0142", "4155550142"],
+    ["phone,ext", "4155550142,#DIV/0!", "4155550142"],
+    ["Dial Code,phone", "+1-242,555 0142", "+12425550142"],
     ["Area Code,phone", "415,555-0142", "4155550142"],
     ["Area Code,phone", "415,628-555-0142", "6285550142"],
     ["Prefix,phone", "Dr.,415 555 0142", "4155550142"],
@@ -170,6 +172,10 @@ describe("a number split over columns", () => {
     ["Work Phone,Mobile,Ext", "4155550199,4155550142,7", "4155550142"],
     ["Work Phone,Mobile,Ext", "4155550199,,7.0", "4155550199,7"]
   ])("%s: %s", (header, row, dial) => expect(offered(lines(header, row))).toEqual([`2  ${dial}`]));
+
+  test.each(["1.2E+01", "12 or 13", "12-14"])("the extension %s is not guessed at", (cell) => {
+    expect(check(lines("phone,ext", `${A},${cell}`)).invalidRows[0].reason).toMatch(/extension/);
+  });
 
   test("an unknown code is not left off", () => {
     expect(check(lines("country_code,phone", `999,${A}`)).invalidRows[0].reason).toMatch(

@@ -33,24 +33,39 @@ function nationalPart(digits: string, code: string): string {
   return national;
 }
 
-function digitsIn(cell: string): string {
+// Null when the cell's digits are not one plain group, as in 1.2E+01.
+function digitsIn(cell: string): string | null {
   if (/^\+?\d*$/.test(cell)) return withoutPlus(cell);
-  return digitsOf(/\d+(?:-\d+)?/.exec(plainCharacters(cell.slice(0, 80)))?.[0] ?? "");
+  const text = plainCharacters(cell.slice(0, 80)).replace(/\.0+\s*$|^#DIV\/0!/, "");
+  return /^\D*(?:(?:1-(?=\d{3}\D*$))?\d+\D*)?$/.test(text) ? digitsOf(text) : null;
+}
+
+function readParts(cells: NumberParts): NumberParts | string {
+  const parts = { ...cells };
+  for (const part of ["callingCode", "areaCode", "extension"] as const) {
+    const digits = cells[part] && digitsIn(cells[part]);
+    if (digits === null)
+      return aboutCell("% can't be read as a code or an extension.", cells[part]);
+    parts[part] = digits;
+  }
+  return parts;
 }
 
 /** Puts together a number that the file splits over columns. */
-export function joinParts(phone: Phone, parts: NumberParts): Phone | string {
-  const extension = phone.extension || digitsIn(parts.extension);
+export function joinParts(phone: Phone, cells: NumberParts): Phone | string {
+  const parts = readParts(cells);
+  if (typeof parts === "string") return parts;
+  const extension = phone.extension || parts.extension;
   if (phone.phoneKey[0] === "+") return toPhone(phone.phoneRaw, extension);
 
-  const prefix = digitsIn(parts.callingCode).replace(/^(?:011(?=\d)|0+)/, "");
+  const prefix = parts.callingCode.replace(/^(?:011(?=\d)|0+)/, "");
   const code = callingCodeOf(prefix) ?? "";
   // Only North America writes an area code into its calling code, as in "+1-242".
   if (prefix !== code && !/^1\d{3}$/.test(prefix))
     return aboutCell("% is an unknown country code.", parts.callingCode);
 
   const local = phone.phoneKey.length < FULL_DIGITS && phone.phoneKey[0] !== "0";
-  const area = local ? digitsIn(parts.areaCode) || prefix.slice(code.length) : "";
+  const area = local ? parts.areaCode || prefix.slice(code.length) : "";
   const digits = area + phone.phoneKey;
   const dialsAbroad =
     digits.startsWith("00") || (digits.startsWith(`011${code}`) && digits.length > FULL_DIGITS + 2);
