@@ -3,12 +3,10 @@ import assert from "node:assert/strict";
 import { readdirSync, readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { gzipSync } from "node:zlib";
-import { chromium } from "@playwright/test";
 import { sampleCsv } from "../dev/sampleLists";
 import { BrowserRep } from "./lib/BrowserRep";
-import { chromiumOptions } from "./lib/chromium";
 import { FAKE_BILLING, run, runOrExit } from "./lib/run";
-import { serve } from "./lib/serve";
+import { withSite } from "./lib/withSite";
 
 const PLATFORMS = ["ios", "android", "web"];
 // Hermes's compiler is not shipped for Linux on Arm.
@@ -64,15 +62,13 @@ function checkExport(platform: string): void {
 }
 
 async function checkLockedWithoutAStore(): Promise<void> {
-  const site = await serve("dist/release/web");
-  const browser = await chromium.launch(chromiumOptions());
-  const rep = new BrowserRep(await browser.newPage(), site.url);
-  await rep.open("/queue/call", { call: { csv: sampleCsv(3) } });
-  await rep.tap("Start / Call Next");
-  await rep.sees(/^Purchases are unavailable/).waitFor();
-  assert.deepEqual(rep.links, []);
-  await browser.close();
-  site.close();
+  await withSite("dist/release/web", async (browser, url) => {
+    const rep = new BrowserRep(await browser.newPage(), url);
+    await rep.open("/queue/call", { call: { csv: sampleCsv(3) } });
+    await rep.tap("Start / Call Next");
+    await rep.sees(/^Purchases are unavailable/).waitFor();
+    assert.deepEqual(rep.links, []);
+  });
   console.log("Without a store module, Start stays locked.");
 }
 
