@@ -1,4 +1,5 @@
 import { isValidPhoneNumber } from "libphonenumber-js/min";
+import type { Phone } from "@/types/model";
 import { LOCAL_DIGITS } from "../phone/firstNumber";
 import { isPhone, readPhone } from "../phone/readPhone";
 import type { Region } from "../phone/regions";
@@ -12,18 +13,22 @@ const OTHER_SHAPES = /^(?:[1-9]\d{4}-\d{3,4}|\d{4}-\d{3}|\d{3}-\d\d-\d{4}|\d+\.\
 const NOT_IN_A_NAME =
   /[\d@/:]|^(?:true|false|yes|no|male|female|mobile|work|home|mrs?|ms|dr|.)\.?$/i;
 
+function numberIn(cell: string, region: Region): Phone | null {
+  if (cell.length < LOCAL_DIGITS || cell.length > MAX_LABELLED_LENGTH || UNSPLIT.test(cell))
+    return null;
+  const reading = readPhone(cell, region);
+  return isPhone(reading) && reading.phoneKey.length >= LOCAL_DIGITS ? reading : null;
+}
+
 /** Whether a cell is a phone number and little else. */
 export function holdsNumber(cell: string, region: Region): boolean {
-  if (cell.length < LOCAL_DIGITS || cell.length > MAX_LABELLED_LENGTH || UNSPLIT.test(cell))
-    return false;
-  const reading = readPhone(cell, region);
-  return isPhone(reading) && reading.phoneKey.length >= LOCAL_DIGITS;
+  return numberIn(cell, region) !== null;
 }
 
 /** The stricter test for a column whose heading does not say phone: an ID must not pass. */
 export function isSurelyNumber(cell: string, region: Region): boolean {
-  const reading = holdsNumber(cell, region) ? readPhone(cell, region) : null;
-  if (!isPhone(reading)) return false;
+  const reading = numberIn(cell, region);
+  if (!reading) return false;
   if (isValidPhoneNumber(reading.phoneKey, region)) return true;
   return isSpelledAsPhone(reading.phoneRaw) && !OTHER_SHAPES.test(reading.phoneRaw);
 }

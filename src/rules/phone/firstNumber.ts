@@ -44,7 +44,8 @@ function endsNumber({ left, gap, leftDigits, rightDigits }: Cut): boolean {
   return !INTERNATIONAL.test(left) && (rightDigits >= LOCAL_DIGITS || !left.includes("/"));
 }
 
-// Whether a number is too long depends only on its length and on how it starts.
+// The first number of each length and start is judged for all that follow, which spares a parse a
+// row. Where a trunk prefix varies in length, as in Brazil, their own verdict could differ.
 const tooLongByShape = new Map<string, boolean>();
 
 function isTooLong(run: string, digits: string, region: Region): boolean {
@@ -85,9 +86,8 @@ export function firstNumber(run: string, region: Region): string | null {
   }
   // Where numbers vary in length, several cuts can be valid. The second number's zero settles it.
   const pairs = whole.filter(
-    ({ right }) =>
-      isValidPhoneNumber(right, region) ||
-      (right[0] === "0" && digitsOf(right).length >= LOCAL_DIGITS)
+    ({ right, rightDigits }) =>
+      isValidPhoneNumber(right, region) || (right[0] === "0" && rightDigits >= LOCAL_DIGITS)
   );
   const clear = pairs.length > 1 ? pairs.filter(({ right }) => right[0] === "0") : pairs;
   return clear.length === 1 && clear[0] ? clear[0].left : null;
