@@ -34,6 +34,10 @@ export function firstNameIn(name: string): string {
   return given.find((word) => !INITIAL.test(word)) ?? words.join(" ");
 }
 
+export function shownName(name: string): string {
+  return name || "No name";
+}
+
 /** The number stands in for a blank name. */
 export function nameOrNumber(row: ListRow): string {
   return row.name || shownNumber(row);

@@ -15,6 +15,8 @@ export const selectQueue = (state: RootState, kind: QueueKind): Queue | null => 
 
 export const selectRegion = (state: RootState): Region => state.runtime.region;
 
+export const selectTemplateBody = (state: RootState): string => state.template?.body ?? "";
+
 export const selectAccess = ({ entitlement, runtime }: RootState): Access =>
   accessOf(entitlement, runtime.storeContact, runtime.now);
 

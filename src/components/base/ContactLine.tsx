@@ -2,21 +2,19 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE } from "@/constants/tokens";
 import { shownNumber } from "@/rules/phone/format";
-import type { ListRow, Phone } from "@/types/model";
+import type { ListRow } from "@/types/model";
+import { ContactName } from "./ContactName";
 import { Hint } from "./Hint";
 import { Row } from "./Row";
-import { Words } from "./Words";
 
 interface ContactLineProps {
-  row: Phone & Pick<ListRow, "name">;
+  row: ListRow;
 }
 
 export function ContactLine({ row }: ContactLineProps): ReactElement {
   return (
     <Row spread accessible style={styles.line}>
-      <Words numberOfLines={1} tone={row.name ? "ink" : "inkSoft"}>
-        {row.name || "No name"}
-      </Words>
+      <ContactName name={row.name} numberOfLines={1} />
       <Hint>{shownNumber(row)}</Hint>
     </Row>
   );

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useAppDispatch } from "@/hooks/useStore";
 import { isHandled } from "@/rules/marks";
+import { shownName } from "@/rules/names";
 import { shownNumber } from "@/rules/phone/format";
 import { contactChosen, contactPutBack } from "@/store/events";
 import type { Contact, QueueKind } from "@/types/model";
@@ -37,7 +38,7 @@ export function ContactActions({
   return (
     <Dialog
       open
-      title={contact.name || "No name"}
+      title={shownName(contact.name)}
       message={details.trim()}
       closeLabel="Close"
       onClose={onClose}

@@ -5,10 +5,10 @@ import { coloured, useStyles } from "@/hooks/useStyles";
 import { isHandled } from "@/rules/marks";
 import { shownNumber } from "@/rules/phone/format";
 import type { Contact } from "@/types/model";
+import { ContactName } from "../base/ContactName";
 import { GuardedPress } from "../base/GuardedPress";
 import { Hint } from "../base/Hint";
 import { Row } from "../base/Row";
-import { Words } from "../base/Words";
 import { stateLabel } from "./stateLabel";
 
 interface ContactRowProps {
@@ -26,9 +26,7 @@ export function ContactRow({ contact, current, onPress }: ContactRowProps): Reac
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <Row>
-        <Words fill numberOfLines={1} strong={current} tone={contact.name ? "ink" : "inkSoft"}>
-          {contact.name || "No name"}
-        </Words>
+        <ContactName name={contact.name} fill numberOfLines={1} strong={current} />
         <Hint>Row {contact.rowNumber}</Hint>
       </Row>
       <Row spread>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE } from "@/constants/tokens";
 import { useAppSelector } from "@/hooks/useStore";
+import { selectTemplateBody } from "@/store/selectors";
 import type { ListRow } from "@/types/model";
 import { Pile } from "../base/Pile";
 import { EditTemplate } from "../template/EditTemplate";
@@ -12,7 +13,7 @@ interface CardMessageProps {
 }
 
 export function CardMessage({ row }: CardMessageProps): ReactElement {
-  const body = useAppSelector((state) => state.template?.body ?? "");
+  const body = useAppSelector(selectTemplateBody);
   return (
     <Pile gap="xs" style={styles.snug}>
       <MessagePreview body={body} to={row} />

@@ -6,6 +6,7 @@ import { shownNumber } from "@/rules/phone/format";
 import { selectRegion } from "@/store/selectors";
 import type { ListRow } from "@/types/model";
 import { Card } from "../base/Card";
+import { ContactName } from "../base/ContactName";
 import { Hint } from "../base/Hint";
 import { Notice } from "../base/Notice";
 import { Words } from "../base/Words";
@@ -26,14 +27,11 @@ export function ContactCard({ kind, row, awaiting }: ContactCardProps): ReactEle
   return (
     <Card ground="wash">
       <Hint>{awaiting ? QUEUE_WORDS[kind].opened : QUEUE_WORDS[kind].next}</Hint>
-      <Words
+      <ContactName
+        name={row.name}
         size={row.name.length > LONG_NAME ? "title" : "display"}
-        tone={row.name ? "ink" : "inkSoft"}
         numberOfLines={3}
-        testID="current-name"
-      >
-        {row.name || "No name"}
-      </Words>
+      />
       <Words size="title" tone="accent">
         {shownNumber(row)}
       </Words>

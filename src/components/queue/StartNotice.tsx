@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { ACCESS_WORDS } from "@/constants/accessWords";
 import { QUEUE_WORDS } from "@/constants/queueWords";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { WRITE_A_MESSAGE } from "@/rules/template";
@@ -16,10 +17,10 @@ export function StartNotice({ kind }: KindProps): ReactElement | null {
   const problem = useAppSelector((state) => state.attempts.problems[kind]);
 
   if (access === "locked") return <Notice level="info" message="Start needs a subscription." />;
-  if (access === "checking") return <Notice level="info" message="Checking your subscription…" />;
+  if (access === "checking") return <Notice level="info" message={ACCESS_WORDS[access]} />;
   if (access === "unverified") {
     const retry = <WordButton label="Retry" onPress={() => dispatch(checkEntitlement())} />;
-    return <Notice level="danger" message="Can't verify subscription" action={retry} />;
+    return <Notice level="danger" message={ACCESS_WORDS[access]} action={retry} />;
   }
   if (problem === "noMessage") {
     const write = <WordButton label="Write it" onPress={() => router.navigate("/template")} />;

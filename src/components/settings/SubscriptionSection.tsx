@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { ACCESS_WORDS } from "@/constants/accessWords";
 import { useAppSelector } from "@/hooks/useStore";
 import { useStoreRequest } from "@/hooks/useStoreRequest";
-import type { Access } from "@/rules/entitlement";
 import { selectAccess } from "@/store/selectors";
 import { manageSubscription, restorePurchases } from "@/store/thunks/purchases";
 import { Card } from "../base/Card";
@@ -13,13 +13,6 @@ import { WordButton } from "../base/WordButton";
 import { Words } from "../base/Words";
 import { StoreNotice } from "../billing/StoreNotice";
 
-const STATUS: Record<Access, string> = {
-  open: "Subscribed",
-  locked: "Not subscribed",
-  checking: "Checking your subscription…",
-  unverified: "Can't verify subscription"
-};
-
 export function SubscriptionSection(): ReactElement {
   const access = useAppSelector(selectAccess);
   const cache = useAppSelector((state) => state.entitlement);
@@ -29,7 +22,7 @@ export function SubscriptionSection(): ReactElement {
     <Pile gap="xs">
       <Subhead>Subscription</Subhead>
       <Card>
-        <Words size="title">{STATUS[access]}</Words>
+        <Words size="title">{ACCESS_WORDS[access]}</Words>
         {paidUntil ? (
           <Hint>Paid until {paidUntil.toLocaleDateString(undefined, { dateStyle: "long" })}</Hint>
         ) : null}

@@ -21,11 +21,7 @@ export function MessagePreview({ body, to }: MessagePreviewProps): ReactElement 
         />
       )}
       <Card ground="paper" style={styles.bubble}>
-        {body === "" ? (
-          <Words tone="inkSoft">No message yet</Words>
-        ) : (
-          <Words testID="message">{message}</Words>
-        )}
+        {body === "" ? <Words tone="inkSoft">No message yet</Words> : <Words>{message}</Words>}
       </Card>
     </>
   );

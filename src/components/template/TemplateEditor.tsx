@@ -5,7 +5,7 @@ import { useList } from "@/hooks/useList";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { nameOrNumber } from "@/rules/names";
 import { type Addressee, problemWhileTyping } from "@/rules/template";
-import { selectCurrentRow } from "@/store/selectors";
+import { selectCurrentRow, selectTemplateBody } from "@/store/selectors";
 import { saveTemplate } from "@/store/thunks/template";
 import { BigButton } from "../base/BigButton";
 import { Card } from "../base/Card";
@@ -22,7 +22,7 @@ export function TemplateEditor(): ReactElement {
   useList("text");
   const dispatch = useAppDispatch();
   const goBack = useGoBack();
-  const saved = useAppSelector((state) => state.template?.body ?? "");
+  const saved = useAppSelector(selectTemplateBody);
   const current = useAppSelector((state) => selectCurrentRow(state, "text"));
   const [{ body, problem }, setEdit] = useState({ body: saved, problem: null as string | null });
   const guard = useLeaveGuard(body !== saved);

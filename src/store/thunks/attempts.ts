@@ -4,7 +4,7 @@ import { fillTemplate } from "@/rules/template";
 import type { OpenOutcome } from "@/types/device";
 import type { QueueKind } from "@/types/model";
 import { type Attempt, attemptFailed, attemptStarted, type StartProblem } from "../events";
-import { selectAccess, selectCurrentRow } from "../selectors";
+import { selectAccess, selectCurrentRow, selectTemplateBody } from "../selectors";
 import { openingBegan, startRefused } from "../slices/attempts";
 import type { AppThunk } from "../thunk";
 import { checkEntitlementIfDue } from "./entitlement";
@@ -47,7 +47,7 @@ function reachCurrent(kind: QueueKind, counted: boolean): AppThunk<StartResult> 
       dispatch(checkEntitlementIfDue());
       return access === "locked" ? "needsSubscription" : "notStarted";
     }
-    const body = state.template?.body ?? "";
+    const body = selectTemplateBody(state);
     if (kind === "text" && body === "") {
       dispatch(startRefused({ kind, problem: "noMessage" }));
       return "notStarted";
